@@ -1,6 +1,7 @@
 export * from './bounds';
 export * from './createPattern';
 export * from './createPatternFromCommands';
+export * from './estimateSewing';
 export * from './hexColor';
 export * from './rotatePattern';
 export * from './stitchCache';
