@@ -1,8 +1,10 @@
+export * from './analyzeStitches';
 export * from './bounds';
 export * from './createPattern';
 export * from './createPatternFromCommands';
 export * from './estimateSewing';
 export * from './hexColor';
+export { HIGH_DENSITY_POINT_COUNT, HIGH_DENSITY_WINDOW_MM } from './highDensityRegions';
 export * from './rotatePattern';
 export * from './stitchCache';
 export * from './stitchPattern';
