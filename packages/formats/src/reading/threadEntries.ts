@@ -1,0 +1,24 @@
+import { convertRgbToHex, createThread, type PatternThread } from '@tambour/pattern';
+
+import { findPaletteThread, type MachinePaletteId } from '../palettes';
+import type { ThreadEntry } from '../palettes/assumedColors';
+
+/** The hex of the R, G and B bytes at the start of `rgbBytes`. */
+export function decodeHex(rgbBytes: Uint8Array): string {
+  return convertRgbToHex([rgbBytes[0], rgbBytes[1], rgbBytes[2]]);
+}
+
+/** One thread for each whole `stride`-byte entry of `tableBytes`; R, G, B lie at `rgbOffset` in it. */
+export function decodeRgbTable(
+  tableBytes: Uint8Array,
+  stride: number,
+  rgbOffset = 0,
+): PatternThread[] {
+  return Array.from({ length: Math.floor(tableBytes.length / stride) }, (_, index) =>
+    createThread(decodeHex(tableBytes.subarray(index * stride + rgbOffset))),
+  );
+}
+
+export function getPaletteEntry(paletteId: MachinePaletteId, index: number): ThreadEntry {
+  return findPaletteThread(paletteId, index) ?? `index ${index}`;
+}

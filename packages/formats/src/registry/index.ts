@@ -1,0 +1,3 @@
+export * from './fileNames';
+export * from './formatEntry';
+export * from './formats';

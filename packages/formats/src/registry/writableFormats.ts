@@ -1,0 +1,89 @@
+import { readU01 } from '../reading/readers/barudan';
+import { hasDstLabel, readDst } from '../reading/readers/dst';
+import { readExp } from '../reading/readers/exp';
+import { hasJefHeader, readJef } from '../reading/readers/janome';
+import { readPec } from '../reading/readers/pec';
+import { readPes } from '../reading/readers/pes';
+import { readVp3 } from '../reading/readers/vp3';
+import { readXxx } from '../reading/readers/xxx';
+import type { FormatEntry } from './formatEntry';
+import { createSignatureTest } from './signatures';
+
+/** Barudan numbers its files u00 to u99. */
+const BARUDAN_EXTENSIONS = Array.from(
+  { length: 100 },
+  (_, index) => `u${String((index + 1) % 100).padStart(2, '0')}`,
+);
+
+export const WRITABLE_FORMATS: readonly FormatEntry[] = [
+  {
+    id: 'pes',
+    label: 'Brother PES',
+    vendor: 'Brother',
+    extensions: ['pes'],
+    colorSupport: 'rgb',
+    matchesSignature: createSignatureTest('#PES'),
+    read: readPes,
+  },
+  {
+    id: 'pec',
+    label: 'Brother PEC',
+    vendor: 'Brother',
+    extensions: ['pec'],
+    colorSupport: 'palette',
+    matchesSignature: createSignatureTest('#PEC'),
+    read: readPec,
+  },
+  {
+    id: 'dst',
+    label: 'Tajima DST',
+    vendor: 'Tajima',
+    extensions: ['dst'],
+    colorSupport: 'none',
+    matchesSignature: hasDstLabel,
+    isSignatureOptional: true,
+    read: readDst,
+  },
+  {
+    id: 'jef',
+    label: 'Janome JEF',
+    vendor: 'Janome',
+    extensions: ['jef', 'ptn'],
+    colorSupport: 'palette',
+    matchesSignature: hasJefHeader,
+    read: readJef,
+  },
+  {
+    id: 'exp',
+    label: 'Melco EXP',
+    vendor: 'Melco, Bernina',
+    extensions: ['exp'],
+    colorSupport: 'none',
+    read: readExp,
+  },
+  {
+    id: 'vp3',
+    label: 'Husqvarna Viking VP3',
+    vendor: 'Husqvarna Viking, Pfaff',
+    extensions: ['vp3'],
+    colorSupport: 'rgb',
+    matchesSignature: createSignatureTest('%vsm%'),
+    read: readVp3,
+  },
+  {
+    id: 'xxx',
+    label: 'Singer XXX',
+    vendor: 'Singer, Compucon',
+    extensions: ['xxx'],
+    colorSupport: 'rgb',
+    read: readXxx,
+  },
+  {
+    id: 'u01',
+    label: 'Barudan U01',
+    vendor: 'Barudan',
+    extensions: BARUDAN_EXTENSIONS,
+    colorSupport: 'none',
+    read: readU01,
+  },
+];

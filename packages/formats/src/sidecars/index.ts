@@ -1,0 +1,2 @@
+export * from './applyColorSidecar';
+export * from './readColorSidecar';
