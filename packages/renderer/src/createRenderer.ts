@@ -10,6 +10,8 @@ import {
 import { renderRegionPng } from './renderPng';
 import { RenderQueue, type RenderJobOptions } from './renderQueue';
 import { getSourceSizeMm, type RenderSource } from './renderSource';
+import { Scene } from './scene/scene';
+import type { SceneFrame } from './scene/sceneFrame';
 
 export interface PngRequest extends RenderJobOptions {
   source: RenderSource;
@@ -32,6 +34,8 @@ export interface Renderer {
   renderBoundsPng(request: { source: RenderSource; signal?: AbortSignal }): Promise<BoundsPng>;
   /** A square swatch, enlarged enough to show the weave. */
   renderFabricPng(request: { fabricHex: string; sizePx: number }): Promise<Uint8Array>;
+  /** The cached images behind an interactive canvas. The caller disposes the scene. */
+  createScene(source: RenderSource, onFrame: (frame: SceneFrame) => void): Scene;
 }
 
 const SWATCH_SIDE_MM = 14;
@@ -71,5 +75,7 @@ export function createRenderer(createSurface: () => SkSurface): Renderer {
         },
         { priority: 'interactive' },
       ),
+
+    createScene: (source, onFrame) => new Scene(queue, source, onFrame),
   };
 }

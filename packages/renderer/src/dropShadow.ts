@@ -1,12 +1,17 @@
-import { Skia, type SkCanvas } from '@shopify/react-native-skia';
+import { Skia, type SkCanvas, type SkSurface } from '@shopify/react-native-skia';
+import type { SizeMm } from '@tambour/pattern';
 
-import { drawRegionImage, type RegionImage } from './surface';
+import { createDesignRegion } from './region';
+import type { RenderSteps } from './renderQueue';
+import { beginRegion, drawRegionImage, readRegion, type RegionImage } from './surface';
 
 /** A soft shadow for the embroidery's thickness, and a tight one where it meets the fabric. */
 const SHADOWS = [
   { offsetXMm: 0.22, offsetYMm: 0.36, sigmaMm: 0.55, color: 'rgba(20, 12, 6, 0.26)' },
   { offsetXMm: 0.07, offsetYMm: 0.12, sigmaMm: 0.16, color: 'rgba(20, 12, 6, 0.36)' },
 ];
+
+const MAX_SHADOW_PIXELS_PER_MM = 12;
 
 /** Draws the shadow of `design`, without the design itself, on a canvas in mm. */
 export function drawDropShadow(canvas: SkCanvas, design: RegionImage): void {
@@ -26,4 +31,14 @@ export function drawDropShadow(canvas: SkCanvas, design: RegionImage): void {
     paint.dispose();
     filter.dispose();
   }
+}
+
+export function* renderDropShadow(
+  surface: SkSurface,
+  design: RegionImage,
+  designSize: SizeMm,
+): RenderSteps<RegionImage> {
+  const region = createDesignRegion(designSize, surface.width(), MAX_SHADOW_PIXELS_PER_MM);
+  drawDropShadow(beginRegion(surface, region), design);
+  return readRegion(surface, region);
 }

@@ -1,4 +1,11 @@
+export * from './camera';
 export * from './createRenderer';
 export { DEFAULT_FABRIC_HEX, FABRIC_PRESETS, type FabricPreset } from './fabrics';
+export { convertPatternToDesign, getRegionRectMm, getSquareSideMm, type Rect } from './region';
 export type { RenderPriority } from './renderQueue';
 export * from './renderSource';
+export type { Scene } from './scene/scene';
+export * from './scene/sceneFrame';
+export type { Viewport } from './scene/viewportRegion';
+export { getFabricEffect, getFabricUniforms } from './shaders/effects';
+export type { RegionImage } from './surface';

@@ -1,4 +1,10 @@
-import type { Bounds, SizeMm } from '@tambour/pattern';
+import {
+  getBoundsCenter,
+  UNITS_PER_MM,
+  type Bounds,
+  type Point,
+  type SizeMm,
+} from '@tambour/pattern';
 
 /**
  * A pixel grid over design space. Design space is in mm, with its origin at the center of the
@@ -24,13 +30,22 @@ export const DESIGN_PADDING_MM = 2.5;
 
 const SQUARE_MARGIN_FACTOR = 1.1;
 
+export function convertPatternToDesign(point: Point, stitchBounds: Bounds): Point {
+  const center = getBoundsCenter(stitchBounds);
+  return { x: (point.x - center.x) / UNITS_PER_MM, y: (point.y - center.y) / UNITS_PER_MM };
+}
+
 export function getRegionRectMm({ leftMm, topMm, widthPx, heightPx, pixelsPerMm }: Region): Rect {
   return { x: leftMm, y: topMm, width: widthPx / pixelsPerMm, height: heightPx / pixelsPerMm };
 }
 
-export function getRegionBoundsMm(region: Region): Bounds {
-  const { x, y, width, height } = getRegionRectMm(region);
-  return { minX: x, minY: y, maxX: x + width, maxY: y + height };
+export function hasIntersection(first: Rect, second: Rect): boolean {
+  return (
+    first.x < second.x + second.width &&
+    second.x < first.x + first.width &&
+    first.y < second.y + second.height &&
+    second.y < first.y + first.height
+  );
 }
 
 export function createCenteredRegion(

@@ -1,6 +1,7 @@
 import { ClipOp, Skia, type SkCanvas, type SkSurface } from '@shopify/react-native-skia';
 
 import type { Region } from './region';
+import type { RenderSteps } from './renderQueue';
 import type { PictureSource } from './renderSource';
 import { beginRegion, readRegion, type RegionImage } from './surface';
 
@@ -31,11 +32,11 @@ function drawPicture(canvas: SkCanvas, source: PictureSource, imageBytes: Uint8A
   image.dispose();
 }
 
-export function renderPicture(
+export function* renderPicture(
   surface: SkSurface,
   source: PictureSource,
   region: Region,
-): RegionImage {
+): RenderSteps<RegionImage> {
   const canvas = beginRegion(surface, region);
   if (source.imageBytes !== null) drawPicture(canvas, source, source.imageBytes);
   return readRegion(surface, region);

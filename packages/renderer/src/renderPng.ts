@@ -23,7 +23,7 @@ function* renderDesign(
   source: RenderSource,
   region: Region,
 ): RenderSteps<RegionImage> {
-  if (source.kind === 'picture') return renderPicture(surface, source, region);
+  if (source.kind === 'picture') return yield* renderPicture(surface, source, region);
   const mesh = new StitchMesh(source.pattern);
   try {
     const { threadHexes } = source;

@@ -36,6 +36,11 @@ export class RenderQueue {
 
   constructor(private readonly createSurface: () => SkSurface) {}
 
+  getSurface(): SkSurface {
+    this.surface ??= this.createSurface();
+    return this.surface;
+  }
+
   /** Rejects with the job's error, or with an error named `AbortError` when `signal` aborts. */
   enqueue<Result>(job: RenderJob<Result>, { priority, signal }: RenderJobOptions): Promise<Result> {
     return new Promise((resolve, reject) => {
@@ -57,8 +62,7 @@ export class RenderQueue {
         },
         runStep: () => {
           try {
-            this.surface ??= this.createSurface();
-            steps ??= job(this.surface);
+            steps ??= job(this.getSurface());
             const step = steps.next();
             if (!step.done) return false;
             resolve(step.value as Result);

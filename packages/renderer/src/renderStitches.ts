@@ -1,13 +1,14 @@
 import type { SkSurface } from '@shopify/react-native-skia';
 
-import type { Region } from './region';
+import { getRegionRectMm, hasIntersection, type Region } from './region';
 import type { RenderSteps } from './renderQueue';
-import type { Chunk, StitchMesh } from './stitchMesh';
+import { drawThread, type Chunk, type StitchMesh } from './stitchMesh';
 import {
   beginRegion,
   drawRegionImage,
   readRegion,
   snapshotRegion,
+  waitForGpu,
   type RegionImage,
 } from './surface';
 
@@ -22,6 +23,8 @@ export interface StitchPass {
 const DIRECT_PIXELS_PER_MM = 30;
 /** Below this resolution, a directly drawn mesh shows moiré and darkens. */
 const MIN_MESH_PIXELS_PER_MM = 8;
+/** Bounds the GPU's backlog, so that no readback blocks for the duration of a whole design. */
+const MAX_SUBMITTED_COMMAND_COUNT = 4096;
 
 /** Draws the chunks in sewing order at the region's own resolution, one chunk per step. */
 export function* drawChunks(
@@ -30,10 +33,19 @@ export function* drawChunks(
   onChunkDrawn?: (drawnChunkCount: number) => void,
 ): RenderSteps<void> {
   const canvas = beginRegion(surface, region);
+  const regionRect = getRegionRectMm(region);
+  let submittedCommandCount = 0;
   for (let index = 0; index < chunks.length; index++) {
-    mesh.drawChunk(canvas, chunks[index], threadHexes, region.pixelsPerMm);
-    // Waiting for the GPU here keeps the final readback from blocking for the whole design.
-    surface.flush(true);
+    const chunk = chunks[index];
+    const vertices = mesh.getVertices(chunk);
+    if (vertices !== null && hasIntersection(vertices.bounds(), regionRect)) {
+      drawThread(canvas, vertices, threadHexes[chunk.blockIndex], region.pixelsPerMm);
+      submittedCommandCount += chunk.endIndex - chunk.startIndex;
+    }
+    if (submittedCommandCount >= MAX_SUBMITTED_COMMAND_COUNT) {
+      waitForGpu(surface);
+      submittedCommandCount = 0;
+    }
     onChunkDrawn?.(index + 1);
     yield;
   }

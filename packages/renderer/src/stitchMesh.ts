@@ -13,15 +13,21 @@ export interface Chunk {
   endIndex: number;
 }
 
-function splitIntoChunks({ blocks }: StitchPattern): Chunk[] {
+export function splitChunk(
+  { blockIndex, startIndex, endIndex }: Chunk,
+  maxLength: number,
+): Chunk[] {
   const chunks: Chunk[] = [];
-  blocks.forEach((block, blockIndex) => {
-    for (let index = block.startIndex; index < block.endIndex; index += MAX_QUAD_COUNT) {
-      const endIndex = Math.min(index + MAX_QUAD_COUNT, block.endIndex);
-      chunks.push({ blockIndex, startIndex: index, endIndex });
-    }
-  });
+  for (let index = startIndex; index < endIndex; index += maxLength) {
+    chunks.push({ blockIndex, startIndex: index, endIndex: Math.min(index + maxLength, endIndex) });
+  }
   return chunks;
+}
+
+function splitPattern({ blocks }: StitchPattern): Chunk[] {
+  return blocks.flatMap((block, blockIndex) =>
+    splitChunk({ ...block, blockIndex }, MAX_QUAD_COUNT),
+  );
 }
 
 export function createStitchVertices(
@@ -33,14 +39,12 @@ export function createStitchVertices(
   return createVertices(buffer, writeStitchQuads(pattern, startIndex, endIndex, buffer));
 }
 
-/** Skia skips vertices whose bounds lie outside the clip, which culls the mesh by chunk. */
 export function drawThread(
   canvas: SkCanvas,
-  vertices: SkVertices | null,
+  vertices: SkVertices,
   threadHex: string,
   pixelsPerMm: number,
 ): void {
-  if (vertices === null) return;
   drawWithShader(THREAD_SOURCE, [...convertHexToUniform(threadHex), pixelsPerMm], (paint) =>
     canvas.drawVertices(vertices, BlendMode.SrcOver, paint),
   );
@@ -48,25 +52,21 @@ export function drawThread(
 
 /** A pattern's geometry, built one chunk at a time on first use. It holds no color. */
 export class StitchMesh {
-  readonly chunks: readonly Chunk[];
   private readonly verticesByChunk = new Map<Chunk, SkVertices | null>();
 
-  constructor(readonly pattern: StitchPattern) {
-    this.chunks = splitIntoChunks(pattern);
-  }
+  constructor(
+    readonly pattern: StitchPattern,
+    readonly chunks: readonly Chunk[] = splitPattern(pattern),
+  ) {}
 
-  drawChunk(
-    canvas: SkCanvas,
-    chunk: Chunk,
-    threadHexes: readonly string[],
-    pixelsPerMm: number,
-  ): void {
+  /** Null when the chunk holds no visible stitch. The mesh keeps ownership. */
+  getVertices(chunk: Chunk): SkVertices | null {
     let vertices = this.verticesByChunk.get(chunk);
     if (vertices === undefined) {
       vertices = createStitchVertices(this.pattern, chunk.startIndex, chunk.endIndex);
       this.verticesByChunk.set(chunk, vertices);
     }
-    drawThread(canvas, vertices, threadHexes[chunk.blockIndex], pixelsPerMm);
+    return vertices;
   }
 
   dispose(): void {

@@ -1,5 +1,7 @@
 import {
+  AlphaType,
   ClipOp,
+  ColorType,
   FilterMode,
   MipmapMode,
   Skia,
@@ -16,6 +18,13 @@ export interface RegionImage {
   region: Region;
 }
 
+const SINGLE_PIXEL_INFO = {
+  width: 1,
+  height: 1,
+  colorType: ColorType.RGBA_8888,
+  alphaType: AlphaType.Premul,
+};
+
 function getPixelRect({ widthPx, heightPx }: Region) {
   return { x: 0, y: 0, width: widthPx, height: heightPx };
 }
@@ -31,6 +40,12 @@ export function beginRegion(surface: SkSurface, region: Region): SkCanvas {
   canvas.scale(region.pixelsPerMm, region.pixelsPerMm);
   canvas.translate(-region.leftMm, -region.topMm);
   return canvas;
+}
+
+/** Blocks until the GPU has executed the pending draws, by reading one pixel back. */
+export function waitForGpu(surface: SkSurface): void {
+  surface.flush();
+  surface.getCanvas().readPixels(0, 0, SINGLE_PIXEL_INFO);
 }
 
 /** The result is a texture of this thread's GPU context: draw it only on the same surface. */
