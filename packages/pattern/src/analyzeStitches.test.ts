@@ -67,14 +67,14 @@ describe('long stitches', () => {
 describe('short stitches', () => {
   test('marks a sequence once and counts its stitches', () => {
     expect(analyzeRun(ORDINARY_LENGTHS, repeatValue(2, 9), ORDINARY_LENGTHS)).toMatchObject({
-      shortStitches: [{ x: 208, y: 0 }],
+      shortStitches: [{ x: 210, y: 0 }],
       shortStitchCount: 9,
     });
   });
 
   test.each([
-    ['three short stitches', repeatValue(2, 3), 0],
-    ['four short stitches', repeatValue(2, 4), 4],
+    ['four short stitches', repeatValue(2, 4), 0],
+    ['five short stitches', repeatValue(2, 5), 5],
     ['stitches of exactly 0.3 mm', repeatValue(3, 9), 0],
     ['stitches of zero length', repeatValue(0, 9), 0],
     ['short stitches between ordinary ones', [2, 2, 20, 2, 2, 20, 2, 2], 0],

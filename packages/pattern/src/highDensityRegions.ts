@@ -38,6 +38,7 @@ export function findHighDensityRegions(pattern: StitchPattern): Point[] {
     .map((peak) => ({ x: peak.x, y: peak.y }));
 }
 
+/** Visits one needle point of each cell whose window is dense. */
 function forEachDensePoint(
   { x, y, kinds, bounds }: StitchPattern,
   onDensePoint: (commandIndex: number, windowPointCount: number) => void,
@@ -51,6 +52,7 @@ function forEachDensePoint(
   // A border of empty cells gives every occupied cell eight neighbors.
   const stride = columnCount + 2;
   const grid = new Uint8Array(stride * (rowCount + 2));
+  // Set only for the first needle point of each cell, so that each window is summed once.
   const cellsByCommand = new Uint32Array(commandCount);
 
   for (let index = 0; index < commandCount; index++) {
@@ -58,13 +60,14 @@ function forEachDensePoint(
     const column = floor((x[index] - minX) / CELL_SIZE) % columnCount;
     const row = floor((y[index] - minY) / CELL_SIZE) % rowCount;
     const cell = (row + 1) * stride + column + 1;
-    cellsByCommand[index] = cell;
-    if (grid[cell] < MAX_CELL_POINT_COUNT) grid[cell]++;
+    const pointCount = grid[cell];
+    if (pointCount === 0) cellsByCommand[index] = cell;
+    if (pointCount < MAX_CELL_POINT_COUNT) grid[cell] = pointCount + 1;
   }
 
   for (let index = 0; index < commandCount; index++) {
-    if (kinds[index] !== stitch) continue;
     const centerCell = cellsByCommand[index];
+    if (centerCell === 0) continue;
     let pointCount = 0;
     for (let cell = centerCell - stride; cell <= centerCell + stride; cell += stride) {
       pointCount += grid[cell - 1] + grid[cell] + grid[cell + 1];
