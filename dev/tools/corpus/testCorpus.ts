@@ -1,3 +1,4 @@
+import { checkConversions } from './checkConversions';
 import { loadCorpus, type CorpusFile } from './corpusManifest';
 import { describeDesign, readOrRefuse } from './describeDesign';
 import { findMismatches } from './findMismatches';
@@ -5,7 +6,8 @@ import { findMismatches } from './findMismatches';
 function checkFile({ bytes, fileName, expected }: CorpusFile): string[] {
   try {
     const result = readOrRefuse(bytes, fileName);
-    return findMismatches(describeDesign(result), expected);
+    const conversionFailures = 'pattern' in result ? checkConversions(result.pattern) : [];
+    return [...findMismatches(describeDesign(result), expected), ...conversionFailures];
   } catch (error) {
     return [`threw ${String(error)}`];
   }

@@ -4,3 +4,4 @@ export { readDesign, type DesignReadResult } from './reading/readDesign';
 export type { DesignPreview } from './reading/readerResult';
 export * from './registry';
 export * from './sidecars';
+export * from './writing';

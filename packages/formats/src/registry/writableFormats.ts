@@ -6,6 +6,14 @@ import { readPec } from '../reading/readers/pec';
 import { readPes } from '../reading/readers/pes';
 import { readVp3 } from '../reading/readers/vp3';
 import { readXxx } from '../reading/readers/xxx';
+import { DST_WRITER } from '../writing/writers/dstWriter';
+import { EXP_WRITER } from '../writing/writers/expWriter';
+import { JEF_WRITER } from '../writing/writers/jefWriter';
+import { PEC_WRITER } from '../writing/writers/pecWriter';
+import { PES_WRITER } from '../writing/writers/pesWriter';
+import { U01_WRITER } from '../writing/writers/u01Writer';
+import { VP3_WRITER } from '../writing/writers/vp3Writer';
+import { XXX_WRITER } from '../writing/writers/xxxWriter';
 import type { FormatEntry } from './formatEntry';
 import { createSignatureTest } from './signatures';
 
@@ -15,6 +23,7 @@ const BARUDAN_EXTENSIONS = Array.from(
   (_, index) => `u${String((index + 1) % 100).padStart(2, '0')}`,
 );
 
+/** In the order of the Export list. */
 export const WRITABLE_FORMATS: readonly FormatEntry[] = [
   {
     id: 'pes',
@@ -24,15 +33,17 @@ export const WRITABLE_FORMATS: readonly FormatEntry[] = [
     colorSupport: 'rgb',
     matchesSignature: createSignatureTest('#PES'),
     read: readPes,
+    writer: PES_WRITER,
   },
   {
-    id: 'pec',
-    label: 'Brother PEC',
-    vendor: 'Brother',
-    extensions: ['pec'],
+    id: 'jef',
+    label: 'Janome JEF',
+    vendor: 'Janome',
+    extensions: ['jef', 'ptn'],
     colorSupport: 'palette',
-    matchesSignature: createSignatureTest('#PEC'),
-    read: readPec,
+    matchesSignature: hasJefHeader,
+    read: readJef,
+    writer: JEF_WRITER,
   },
   {
     id: 'dst',
@@ -43,15 +54,7 @@ export const WRITABLE_FORMATS: readonly FormatEntry[] = [
     matchesSignature: hasDstLabel,
     isSignatureOptional: true,
     read: readDst,
-  },
-  {
-    id: 'jef',
-    label: 'Janome JEF',
-    vendor: 'Janome',
-    extensions: ['jef', 'ptn'],
-    colorSupport: 'palette',
-    matchesSignature: hasJefHeader,
-    read: readJef,
+    writer: DST_WRITER,
   },
   {
     id: 'exp',
@@ -60,6 +63,7 @@ export const WRITABLE_FORMATS: readonly FormatEntry[] = [
     extensions: ['exp'],
     colorSupport: 'none',
     read: readExp,
+    writer: EXP_WRITER,
   },
   {
     id: 'vp3',
@@ -69,6 +73,7 @@ export const WRITABLE_FORMATS: readonly FormatEntry[] = [
     colorSupport: 'rgb',
     matchesSignature: createSignatureTest('%vsm%'),
     read: readVp3,
+    writer: VP3_WRITER,
   },
   {
     id: 'xxx',
@@ -77,6 +82,17 @@ export const WRITABLE_FORMATS: readonly FormatEntry[] = [
     extensions: ['xxx'],
     colorSupport: 'rgb',
     read: readXxx,
+    writer: XXX_WRITER,
+  },
+  {
+    id: 'pec',
+    label: 'Brother PEC',
+    vendor: 'Brother',
+    extensions: ['pec'],
+    colorSupport: 'palette',
+    matchesSignature: createSignatureTest('#PEC'),
+    read: readPec,
+    writer: PEC_WRITER,
   },
   {
     id: 'u01',
@@ -85,5 +101,6 @@ export const WRITABLE_FORMATS: readonly FormatEntry[] = [
     extensions: BARUDAN_EXTENSIONS,
     colorSupport: 'none',
     read: readU01,
+    writer: U01_WRITER,
   },
 ];
