@@ -17,8 +17,8 @@ export type ByteOrder = 'littleEndian' | 'bigEndian';
 export class ByteCursor {
   readonly bytes: Uint8Array;
   offset: number;
+  readonly isLittleEndian: boolean;
   private readonly view: DataView;
-  private readonly isLittleEndian: boolean;
 
   constructor(bytes: Uint8Array, offset = 0, byteOrder: ByteOrder = 'littleEndian') {
     this.bytes = bytes;
@@ -115,4 +115,9 @@ export function createSignedView({ buffer, byteOffset, length }: Uint8Array): In
 
 export function isAllZero(bytes: Uint8Array): boolean {
   return bytes.every((byte) => byte === 0);
+}
+
+/** Parses a listing such as `2E 82 E4`. */
+export function parseHexBytes(listing: string): Uint8Array {
+  return Uint8Array.from(listing.match(/[0-9A-F]{2}/gi) ?? [], (digits) => parseInt(digits, 16));
 }

@@ -12,14 +12,19 @@ import type { ReaderResult } from './readerResult';
  */
 export type TrimInference = 'none' | 'jumpRun' | 'jumpRunOrZeroJump';
 
-export interface BuildOptions {
-  isDamaged: boolean;
+export interface HeaderFields {
   /** Indexed by thread slot. A slot without an entry gets an assumed color. */
   threads?: readonly (ThreadEntry | undefined)[];
   metadata?: PatternMetadata;
 }
 
 const TRIM_JUMP_COUNT = 3;
+
+export function assertBlockCount(blockCount: number): void {
+  if (blockCount > MAX_BLOCK_COUNT) {
+    throw new MalformedDataError(`blockCount is ${blockCount}; the limit is ${MAX_BLOCK_COUNT}.`);
+  }
+}
 
 /**
  * Collects decoded commands, in 0.1 mm with y down, and applies the rules that all formats share:
@@ -118,16 +123,18 @@ export class PatternBuilder {
   /** Starts a block with the thread of `threadSlot`, such as a needle number. */
   selectThread(threadSlot: number): void {
     if (this.hasBlockStitch()) {
-      if (this.closedBlockSlots.push(this.threadSlot) > MAX_BLOCK_COUNT) {
-        throw new MalformedDataError(`The color block count exceeds ${MAX_BLOCK_COUNT}.`);
-      }
+      assertBlockCount(this.closedBlockSlots.push(this.threadSlot));
       this.append(CommandKind.colorChange);
       this.blockStartIndex = this.commandCount;
     }
     this.threadSlot = threadSlot;
   }
 
-  build({ isDamaged, threads = [], metadata }: BuildOptions): ReaderResult {
+  build({
+    isDamaged,
+    threads = [],
+    metadata,
+  }: HeaderFields & { isDamaged: boolean }): ReaderResult {
     if (this.travelStartIndex === 0) return isDamaged ? null : { outcome: 'empty' };
 
     const isLastBlockEmpty = !this.hasBlockStitch();

@@ -11,8 +11,8 @@ const MAX_MEAN_STITCH_LENGTH = 60;
 
 export interface RecordRange {
   startOffset: number;
-  /** Where decoding stopped: at the end record, or at the end of a format that has none. */
-  endOffset: number;
+  /** The offset of the end record. Absent for a format that has none. */
+  endOffset?: number;
 }
 
 export function getLongerSide({ minX, minY, maxX, maxY }: Bounds): number {
@@ -30,7 +30,7 @@ export function exceedsMaxSide(bounds: Bounds): boolean {
 export function keepIfPlausible(
   result: ReaderResult,
   bytes: Uint8Array,
-  { startOffset, endOffset }: RecordRange,
+  { startOffset, endOffset = bytes.length }: RecordRange,
 ): StitchResult | null {
   if (result?.outcome !== 'design') return null;
   const { stitchCount, bounds } = result.pattern;
@@ -53,4 +53,9 @@ export function hasPlausibleStitchLengths({ x, y, kinds, stitchCount }: StitchPa
     lengthSum += max(abs(x[index] - x[index - 1]), abs(y[index] - y[index - 1]));
   }
   return lengthSum <= stitchCount * MAX_MEAN_STITCH_LENGTH;
+}
+
+/** Adds `hasPlausibleStitchLengths` to a result that passed `keepIfPlausible`. */
+export function keepIfStitchesAreShort(result: StitchResult | null): StitchResult | null {
+  return result && hasPlausibleStitchLengths(result.pattern) ? result : null;
 }

@@ -1,10 +1,11 @@
+import { getSizeMm } from '@tambour/pattern';
+
 import { listFormats, splitFileName, type FormatEntry, type FormatId } from '../registry';
 import { isColorSidecarName } from '../sidecars';
 import { parseOrNull } from './byteCursor';
 import { DesignReadError } from './designReadError';
 import { hasForeignSignature } from './foreignFiles';
 import { MAX_FILE_BYTE_SIZE, MAX_SIDE_MM } from './limits';
-import { exceedsMaxSide } from './plausibility';
 import type { PreviewResult, StitchResult } from './readerResult';
 
 export type DesignReadResult = (StitchResult | PreviewResult) & { formatId: FormatId };
@@ -26,8 +27,13 @@ export function readDesign(bytes: Uint8Array, fileName: string): DesignReadResul
     if (result.outcome === 'empty') {
       throw new DesignReadError('empty', `The ${id} file has no stitches.`);
     }
-    if (result.outcome !== 'previewOnly' && exceedsMaxSide(result.pattern.bounds)) {
-      throw new DesignReadError('dimensionsTooLarge', `A side exceeds ${MAX_SIDE_MM} mm.`);
+    const { widthMm, heightMm } =
+      result.outcome === 'previewOnly' ? result.preview : getSizeMm(result.pattern.bounds);
+    if (Math.max(widthMm, heightMm) > MAX_SIDE_MM) {
+      throw new DesignReadError(
+        'dimensionsTooLarge',
+        `The size is ${widthMm} × ${heightMm} mm; the limit per side is ${MAX_SIDE_MM}.`,
+      );
     }
     return { ...result, formatId: id };
   }

@@ -1,7 +1,15 @@
+import { COMMERCIAL_FORMATS } from './commercialFormats';
 import type { FormatEntry, FormatId } from './formatEntry';
+import { HOME_FORMATS } from './homeFormats';
+import { PREVIEW_FORMATS } from './previewFormats';
 import { WRITABLE_FORMATS } from './writableFormats';
 
-const FORMATS: readonly FormatEntry[] = [...WRITABLE_FORMATS];
+const FORMATS: readonly FormatEntry[] = [
+  ...WRITABLE_FORMATS,
+  ...HOME_FORMATS,
+  ...COMMERCIAL_FORMATS,
+  ...PREVIEW_FORMATS,
+];
 
 export function listFormats(): readonly FormatEntry[] {
   return FORMATS;

@@ -85,9 +85,11 @@ export function readPecRecords(
   threads: readonly ThreadEntry[],
   metadata?: PatternMetadata,
 ): ReaderResult {
+  // The stream of a block that lists no colors holds a placeholder, not stitches.
+  if (threads.length === 0) return { outcome: 'empty' };
   const builder = new PatternBuilder((bytes.length - recordOffset) / 2);
   const hasEndRecord = decodeRecords(builder, bytes, recordOffset, omitsLandingPoints);
-  return builder.build({ isDamaged: !hasEndRecord && threads.length > 0, threads, metadata });
+  return builder.build({ isDamaged: !hasEndRecord, threads, metadata });
 }
 
 /** Each axis is 7 bits in one byte, or flags and 12 bits in two. Returns whether it met the end. */

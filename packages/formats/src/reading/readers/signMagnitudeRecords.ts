@@ -1,4 +1,4 @@
-import { PatternBuilder, type BuildOptions, type TrimInference } from '../patternBuilder';
+import { PatternBuilder, type HeaderFields, type TrimInference } from '../patternBuilder';
 import { keepIfPlausible } from '../plausibility';
 import type { ReaderResult, StitchResult } from '../readerResult';
 
@@ -38,8 +38,6 @@ export interface SignMagnitudeRecords {
   /** The share of stitches and jumps among the records. */
   moveShare: number;
 }
-
-type HeaderFields = Omit<BuildOptions, 'isDamaged'>;
 
 /** Reads a format without a strong signature: an incomplete or implausible file gives null. */
 export function readSignMagnitudeFile(

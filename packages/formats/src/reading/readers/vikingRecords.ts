@@ -1,4 +1,10 @@
-import { createDataView, createSignedView } from '../byteCursor';
+import {
+  createDataView,
+  createSignedView,
+  MalformedDataError,
+  type ByteCursor,
+} from '../byteCursor';
+import { decodeLabel } from '../headerText';
 import type { PatternBuilder } from '../patternBuilder';
 
 const ESCAPE = -0x80;
@@ -11,6 +17,25 @@ export interface VikingDialect {
   isLittleEndian: boolean;
   /** True for a long move that ends in no needle point. `nextOffset` is that of the next record. */
   isPlainJump?: (moveOffset: number, nextOffset: number) => boolean;
+}
+
+/** A u16 byte length, then UTF-8. */
+export function readVikingString(cursor: ByteCursor): string | null {
+  return decodeLabel(cursor.readBytes(cursor.readUint16()), 'utf-8');
+}
+
+/** Decodes `byteLength` bytes at the cursor, then throws if they were cut short or corrupt. */
+export function decodeVikingBlock(
+  builder: PatternBuilder,
+  cursor: ByteCursor,
+  byteLength: number,
+): void {
+  const { bytes, offset, isLittleEndian } = cursor;
+  const records = bytes.subarray(offset, offset + byteLength);
+  if (decodeVikingRecords(builder, records, 0, byteLength, { isLittleEndian }) === null) {
+    throw new MalformedDataError(`The ${byteLength} record bytes at ${offset} are cut or corrupt.`);
+  }
+  cursor.skip(byteLength);
 }
 
 /**

@@ -1,12 +1,10 @@
 import { createThread, type PatternThread, type Point } from '@tambour/pattern';
 
-import { ByteCursor, MalformedDataError, parseOrNull } from '../byteCursor';
-import { decodeLabel } from '../headerText';
-import { MAX_BLOCK_COUNT } from '../limits';
-import { PatternBuilder } from '../patternBuilder';
+import { ByteCursor, parseOrNull } from '../byteCursor';
+import { assertBlockCount, PatternBuilder } from '../patternBuilder';
 import type { ReaderResult } from '../readerResult';
 import { decodeHex } from '../threadEntries';
-import { decodeVikingRecords } from './vikingRecords';
+import { decodeVikingBlock, readVikingString } from './vikingRecords';
 
 /** Header positions are in 0.001 mm. */
 const HEADER_UNITS_PER_UNIT = 100;
@@ -40,9 +38,7 @@ function readDesignSection(
   cursor.skip(24); // transform and constants
   skipString(cursor); // producer
   const blockCount = cursor.readUint16();
-  if (threads.length + blockCount > MAX_BLOCK_COUNT) {
-    throw new MalformedDataError(`blockCount ${blockCount} exceeds ${MAX_BLOCK_COUNT}.`);
-  }
+  assertBlockCount(threads.length + blockCount);
 
   for (let index = 0; index < blockCount; index++) {
     enterSection(cursor, '\0\x05\0');
@@ -63,27 +59,16 @@ function readThread(cursor: ByteCursor): PatternThread {
   cursor.skip(1); // transition
   const hex = decodeHex(cursor.readBytes(6));
   cursor.skip(6 * (colorCount - 1) + 2); // further colors, material and weight
-  const [code, name, brand] = cursor.readList(3, () =>
-    decodeLabel(cursor.readBytes(cursor.readUint16()), 'utf-8'),
-  );
+  const [code, name, brand] = cursor.readList(3, () => readVikingString(cursor));
   return createThread(hex, { code, name, brand });
 }
 
 /** Only this section's length is used: some writers get the enclosing lengths wrong. */
 function readRecordSection(cursor: ByteCursor, builder: PatternBuilder): void {
   const sectionLength = enterSection(cursor, '\0\x01\0');
-  const endOffset = cursor.offset + sectionLength;
-  const reachedOffset = decodeVikingRecords(
-    builder,
-    cursor.bytes.subarray(0, endOffset),
-    cursor.offset + RECORD_PREFIX_LENGTH,
-    endOffset,
-    { isLittleEndian: false },
-  );
-  if (reachedOffset === null) {
-    throw new MalformedDataError(`The records at offset ${cursor.offset} are cut or corrupt.`);
-  }
-  cursor.offset = endOffset + 1;
+  cursor.skip(RECORD_PREFIX_LENGTH);
+  decodeVikingBlock(builder, cursor, sectionLength - RECORD_PREFIX_LENGTH);
+  cursor.offset++; // a zero byte, which the last section may lack
 }
 
 /** Consumes a section's tag and returns its declared length. */
