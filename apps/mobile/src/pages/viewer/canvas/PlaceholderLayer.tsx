@@ -1,0 +1,18 @@
+import { useImage } from '@shopify/react-native-skia';
+import { useEffect, type ReactElement } from 'react';
+
+import { ImageRect } from './ImageRect';
+
+interface PlaceholderLayerProps {
+  /** A square image from `renderPng`. */
+  uri: string;
+  sideMm: number;
+}
+
+export function PlaceholderLayer({ uri, sideMm }: PlaceholderLayerProps): ReactElement | null {
+  const image = useImage(uri);
+  useEffect(() => () => void requestAnimationFrame(() => image?.dispose()), [image]);
+
+  const rect = { x: -sideMm / 2, y: -sideMm / 2, width: sideMm, height: sideMm };
+  return image && <ImageRect image={image} rect={rect} />;
+}
