@@ -13,7 +13,7 @@ function findChromium(): string {
     process.env.CHROMIUM_PATH ??
     (process.env.PATH ?? '')
       .split(path.delimiter)
-      .flatMap((directory) => CHROMIUM_NAMES.map((name) => path.join(directory, name)))
+      .flatMap((directory: string) => CHROMIUM_NAMES.map((name) => path.join(directory, name)))
       .find(existsSync);
   if (!executablePath) throw new Error('Chromium is not on PATH, and CHROMIUM_PATH is not set.');
   return executablePath;

@@ -131,7 +131,7 @@ function createRightHalf(): Shape[] {
   const [forewing, hindwing] = [createForewing(), createHindwing()];
   const antenna = createSpline([0.7, -11.5], [2.2, -18], [5.4, -24.5], [10, -29]);
   const stitchEdge = (fan: Fan, start: number) => {
-    const edge = sliceCurve(createPolyline(...getFanOutline(fan, 0.5)), start, 1);
+    const edge = sliceCurve(createPolyline(...getFanOutline(fan, 0.5)), start, 0.995);
     return stitchSatinLine(
       offsetCurve(edge, () => -0.2),
       0.9,
@@ -141,7 +141,7 @@ function createRightHalf(): Shape[] {
     ...createWingShapes(hindwing),
     ...createWingShapes(forewing),
     { thread: gold, path: stitchEdge(hindwing.fan, 0.26) },
-    { thread: gold, path: stitchEdge(forewing.fan, 0) },
+    { thread: gold, path: stitchEdge(forewing.fan, 0.006) },
     { thread: gold, path: stitchSatinLine(sliceCurve(antenna, 0.84, 0), 0.6) },
     { thread: gold, path: stitchLeaflet(sliceCurve(antenna, 0.82, 1), 1.6, getTeardropWidth) },
   ];

@@ -21,7 +21,7 @@ const { teal, seafoam, madder, apricot, ivory, ochre } = THREADS;
 
 /** Each of the eight arms of the star is a 3 × 3 grid of diamonds, colored ring by ring. */
 const DIAMONDS_PER_SIDE = 3;
-const DIAMOND_SIDE_MM = 6.8;
+const DIAMOND_SIDE_MM = 6.75;
 const RING_THREADS = [ochre, madder, apricot, ivory, seafoam];
 const ARM_SIDE_MM = DIAMONDS_PER_SIDE * DIAMOND_SIDE_MM;
 /** Half the width of the square that holds the star, and of the whole block. */
@@ -32,18 +32,22 @@ const GEESE_PER_SIDE = 12;
 interface PalmetteStyle {
   petalThreads: readonly PatternThread[];
   spreadDegrees: number;
+  /** The length of a petal relative to its inner neighbor. */
   lengthRatio: number;
+  curlDegrees: number;
 }
 
 const CORNER_PALMETTE = {
   petalThreads: [ivory, apricot, seafoam],
   spreadDegrees: 31,
   lengthRatio: 0.76,
+  curlDegrees: 16,
 };
 const SIDE_PALMETTE = {
-  petalThreads: [apricot, seafoam, seafoam],
-  spreadDegrees: 41,
-  lengthRatio: 0.97,
+  petalThreads: [apricot, apricot, apricot],
+  spreadDegrees: 36,
+  lengthRatio: 1,
+  curlDegrees: 0,
 };
 
 function getArmPoint(armIndex: number, column: number, row: number): Vector {
@@ -84,14 +88,14 @@ function createPalmette(
   base: Vector,
   angleDegrees: number,
   lengthMm: number,
-  { petalThreads, spreadDegrees, lengthRatio }: PalmetteStyle,
+  { petalThreads, spreadDegrees, lengthRatio, curlDegrees }: PalmetteStyle,
 ): Shape[] {
   const petals = petalThreads.flatMap((thread, rank) =>
     (rank === 0 ? [0] : [-1, 1]).map((side) => {
       const petalDegrees = angleDegrees + side * rank * spreadDegrees;
       const petalLengthMm = lengthMm * lengthRatio ** rank;
       const start = movePoint(base, petalDegrees, 0.14 * lengthMm);
-      const spine = createBend(start, petalDegrees, petalLengthMm, side * rank * 16);
+      const spine = createBend(start, petalDegrees, petalLengthMm, side * rank * curlDegrees);
       return { thread, path: stitchLeaflet(spine, 0.38 * petalLengthMm, getTeardropWidth) };
     }),
   );
@@ -109,7 +113,7 @@ function createSettingPieces(): Shape[] {
     { thread: teal, path: stitchTatami(triangle, 0) },
     { thread: teal, path: stitchTatami(square, 45) },
     ...createPalmette([notchMm + 6.8, notchMm + 6.8], 45, 12, CORNER_PALMETTE),
-    ...createPalmette([FIELD_MM - 3.2, 0], 180, 5, SIDE_PALMETTE),
+    ...createPalmette([FIELD_MM - 3, 0], 180, 5.4, SIDE_PALMETTE),
   ];
 }
 

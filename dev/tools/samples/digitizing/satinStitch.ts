@@ -27,14 +27,15 @@ const UNDERLAY_END_INSET_MM = 0.6;
 const UNDERLAY_INSET_FRACTION = 0.25;
 const MIN_ZIGZAG_UNDERLAY_WIDTH_MM = 3;
 const POINTED_END_WIDTH_MM = 0.5;
-const SCAN_FRACTIONS = createFractions(1500);
+const SCAN_STEP_MM = 0.01;
 
 /** Alternates between the rails from fraction 0, and ends on the right rail at fraction 1. */
 function stitchZigzag([left, right]: Rails, spacingMm: number): StitchPath {
   const path = [left(0)];
   let previousRung = [left(0), right(0)];
   let advanceMm = 0;
-  for (const fraction of SCAN_FRACTIONS) {
+  const lengthMm = Math.max(getCurveLength(left), getCurveLength(right));
+  for (const fraction of createFractions(Math.ceil(lengthMm / SCAN_STEP_MM))) {
     const rung = [left(fraction), right(fraction)];
     const [start, end] = previousRung;
     const isPointed = getDistance(start, end) < POINTED_END_WIDTH_MM;

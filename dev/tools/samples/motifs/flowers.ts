@@ -47,23 +47,38 @@ function createRosePetal(transform: Transform): Fan {
   );
 }
 
-interface PetalThreads {
+interface PetalStyle {
   rim: PatternThread;
   outer: PatternThread;
   inner: PatternThread;
+  /** The fraction of the petal's length at which `inner` begins to give way to `outer`. */
+  blendStart: number;
+  widthScale: number;
 }
 
+const WILD_ROSE_PETAL = { rim: rose, outer: blush, inner: rose, blendStart: 0.26, widthScale: 1 };
+const PEONY_INNER_PETAL = { ...WILD_ROSE_PETAL, rim: ivory, blendStart: 0.36 };
+// Wider petals overlap, so that two rims do not pile up where they pass under the inner ring.
+const PEONY_OUTER_PETAL = {
+  rim: berry,
+  outer: rose,
+  inner: berry,
+  blendStart: 0.52,
+  widthScale: 1.28,
+};
+
 /** Two blended tones with a rolled satin rim. */
-function createShadedPetal(petal: Fan, threads: PetalThreads, blendStart: number): Shape[] {
+function createShadedPetal(petal: Fan, style: PetalStyle): Shape[] {
+  const { blendStart } = style;
   const outerBand = sliceFan(petal, blendStart - 0.08, 0.98);
   const innerBand = sliceFan(petal, 0, blendStart + 0.3);
   const outline = getFanOutline(petal, 0.5);
   const rim = sliceCurve(createPolyline(...outline), 0.1, 0.9);
   const rimRails = createRails(rim, (fraction) => 0.55 + 0.55 * Math.sin(Math.PI * fraction));
   return [
-    { thread: threads.outer, path: stitchFan(outerBand), silhouette: outline },
-    { thread: threads.inner, path: stitchFan(innerBand, 0.3 / (blendStart + 0.3)) },
-    { thread: threads.rim, path: stitchSatin(rimRails) },
+    { thread: style.outer, path: stitchFan(outerBand), silhouette: outline },
+    { thread: style.inner, path: stitchFan(innerBand, 0.3 / (blendStart + 0.3)) },
+    { thread: style.rim, path: stitchSatin(rimRails) },
   ];
 }
 
@@ -82,20 +97,18 @@ function createStamens({ center, radiusMm, angleDegrees }: Blossom): Shape[] {
   ];
 }
 
-function createPetalRing(blossom: Blossom, threads: PetalThreads, blendStart: number): Shape[] {
+function createPetalRing(blossom: Blossom, style: PetalStyle): Shape[] {
   return getPetalAngles(5, blossom.angleDegrees).flatMap((angle, index) => {
     const lengthMm = blossom.radiusMm * (1 - 0.06 * getJitter(index));
-    const petal = createRosePetal(createTransform(blossom.center, angle, lengthMm));
-    return createShadedPetal(petal, threads, blendStart);
+    const transform = createTransform(blossom.center, angle, lengthMm);
+    const petal = createRosePetal(([x, y]) => transform([x, y * style.widthScale]));
+    return createShadedPetal(petal, style);
   });
 }
 
 /** Five pale petals that deepen toward the stamens. */
 export function createWildRose(blossom: Blossom): Shape[] {
-  return [
-    ...createPetalRing(blossom, { rim: rose, outer: blush, inner: rose }, 0.26),
-    ...createStamens(blossom),
-  ];
+  return [...createPetalRing(blossom, WILD_ROSE_PETAL), ...createStamens(blossom)];
 }
 
 /** Two rings of petals. */
@@ -106,8 +119,8 @@ export function createPeony(blossom: Blossom): Shape[] {
     angleDegrees: blossom.angleDegrees + 36,
   };
   return [
-    ...createPetalRing(blossom, { rim: berry, outer: rose, inner: berry }, 0.52),
-    ...createPetalRing(innerRing, { rim: ivory, outer: blush, inner: rose }, 0.36),
+    ...createPetalRing(blossom, PEONY_OUTER_PETAL),
+    ...createPetalRing(innerRing, PEONY_INNER_PETAL),
     ...createStamens({ ...blossom, radiusMm: 0.8 * blossom.radiusMm }),
   ];
 }
@@ -160,8 +173,6 @@ export function createRosebud(base: Vector, angleDegrees: number, lengthMm: numb
     const spine = createBend(base, angleDegrees + side * 30, 0.6 * lengthMm, side * 14);
     return createLeaflet(spine, 0.26 * lengthMm, fern);
   });
-  return [
-    ...createSplitLeaf(createBend(base, angleDegrees, lengthMm), 0.62 * lengthMm, [blush, rose]),
-    ...sepals,
-  ];
+  const budSpine = createBend(movePoint(base, angleDegrees, 1.4), angleDegrees, lengthMm - 1);
+  return [...createSplitLeaf(budSpine, 0.62 * lengthMm, [blush, rose]), ...sepals];
 }
