@@ -23,7 +23,10 @@ function createNativeProject(platform, testDirectories) {
       '@shopify/react-native-skia/jestSetup.js',
     ],
     setupFilesAfterEnv: ['<rootDir>/dev/jest/setupNativeModules.js'],
-    transform: { '\\.mjs$': preset.transform['\\.[jt]sx?$'] },
+    transform: {
+      '\\.(pes|ttf)$': '<rootDir>/dev/jest/assetPathTransformer.js',
+      '\\.mjs$': preset.transform['\\.[jt]sx?$'],
+    },
     transformIgnorePatterns: [
       `/node_modules/(?!(${TRANSFORMED_PACKAGES.join('|')}))`,
       '/node_modules/react-native-reanimated/plugin/',

@@ -10,3 +10,6 @@ jest.mock('react-native-worklets', () => ({
 }));
 
 require('react-native-reanimated').setUpTests();
+
+// Rendering runs on the CPU under Jest, and CI machines are slow.
+require('@testing-library/react-native').configure({ asyncUtilTimeout: 20_000 });

@@ -1,0 +1,92 @@
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import Info from 'lucide-react-native/icons/info';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { useTheme } from '../contexts/ThemeContext';
+import { TONE_COLORS, type Tone } from '../theme/colors';
+import { MIN_TOUCH_SIZE, radius, spacing } from '../theme/metrics';
+import { Icon } from './Icon';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+const TONE_ICONS = {
+  accent: Info,
+  neutral: Info,
+  success: CircleCheck,
+  warning: TriangleAlert,
+  error: TriangleAlert,
+};
+
+export interface BannerAction {
+  label: string;
+  onPress: () => void;
+}
+
+interface BannerProps {
+  tone: Tone;
+  title: string;
+  description?: string;
+  action?: BannerAction;
+}
+
+export function Banner({ tone, title, description, action }: BannerProps): ReactElement {
+  const { colors } = useTheme();
+  const { foreground, background } = TONE_COLORS[tone];
+  return (
+    <View style={[styles.banner, { backgroundColor: colors[background] }]}>
+      <Icon icon={TONE_ICONS[tone]} color={foreground} size={20} />
+      <View style={styles.content}>
+        <View accessible role="alert" aria-live="polite" style={styles.text}>
+          <Text variant="captionStrong" color={foreground}>
+            {title}
+          </Text>
+          {description ? (
+            <Text variant="caption" color={foreground}>
+              {description}
+            </Text>
+          ) : null}
+        </View>
+        {action && (
+          <Touchable onPress={() => action.onPress()} style={styles.action}>
+            <View style={[styles.actionOutline, { borderColor: colors[foreground] }]}>
+              <Text variant="captionStrong" color={foreground}>
+                {action.label}
+              </Text>
+            </View>
+          </Touchable>
+        )}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  banner: {
+    flexDirection: 'row',
+    gap: spacing.sm,
+    padding: spacing.md,
+    borderRadius: radius.banner,
+  },
+  content: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    gap: spacing.sm,
+  },
+  text: { flexGrow: 1, flexShrink: 1, flexBasis: 200, gap: 2 },
+  action: {
+    minHeight: MIN_TOUCH_SIZE,
+    maxWidth: '100%',
+    justifyContent: 'center',
+    marginVertical: -spacing.xs,
+  },
+  actionOutline: {
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.sm,
+    borderRadius: radius.card,
+    borderWidth: 1.5,
+  },
+});

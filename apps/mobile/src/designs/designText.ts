@@ -1,0 +1,28 @@
+import { splitFileName } from '@tambour/formats';
+import { formatQuantity } from '@tambour/pattern';
+
+import type { Design } from '../types/design';
+
+export const DAMAGED_FILE_MESSAGE = 'File may be damaged.';
+
+/** Why the controls that need stitches are disabled for a preview-only design. */
+export function describePreviewOnly({ formatId }: Pick<Design, 'formatId'>): string {
+  return `This ${formatId.toUpperCase()} file keeps its stitches in a protected format. To see or convert them, export it as PES or DST from Wilcom or Hatch.`;
+}
+
+export function formatStitchCount({
+  stitchCount,
+  parseState,
+}: Pick<Design, 'stitchCount' | 'parseState'>): string {
+  const quantity = formatQuantity(stitchCount, 'stitch', 'stitches');
+  return parseState === 'previewOnly' ? `${quantity} (includes jumps)` : quantity;
+}
+
+/** The display name without a trailing `.pes` or the like, for naming files made from the design. */
+export function getDisplayBaseName({
+  displayName,
+  fileName,
+}: Pick<Design, 'displayName' | 'fileName'>): string {
+  const { baseName, extension } = splitFileName(displayName);
+  return extension === splitFileName(fileName).extension ? baseName : displayName;
+}

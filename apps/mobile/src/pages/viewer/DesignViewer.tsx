@@ -1,0 +1,50 @@
+import { useState, type ReactElement } from 'react';
+import { ScrollView, View } from 'react-native';
+
+import { RenameDialog } from '../../components/RenameDialog';
+import { Screen } from '../../components/screen/Screen';
+import { useOpenDesign } from '../../designs/useOpenDesign';
+import { createThemedStyles } from '../../theme/createThemedStyles';
+import { useWindowLayout } from '../../theme/useWindowLayout';
+import { CanvasArea } from './CanvasArea';
+import { SideThreadList } from './SideThreadList';
+import { StatusStrip } from './StatusStrip';
+import { useViewerMenu } from './useViewerMenu';
+import { ViewerToolbar } from './ViewerToolbar';
+
+export function DesignViewer(): ReactElement {
+  const styles = useStyles();
+  const { design } = useOpenDesign();
+  const { isTablet, sidePanelWidth } = useWindowLayout();
+  const [isRenaming, setIsRenaming] = useState(false);
+  const [controlsHeight, setControlsHeight] = useState(0);
+  const menuItems = useViewerMenu(() => setIsRenaming(true));
+  const hasSidePanel = sidePanelWidth !== null;
+
+  return (
+    <Screen title={design.displayName} menuItems={menuItems}>
+      <View style={[styles.body, hasSidePanel && styles.sideBySide]}>
+        <CanvasArea controlsHeight={hasSidePanel ? 0 : controlsHeight} playback={null} />
+        <View
+          onLayout={({ nativeEvent }) => setControlsHeight(nativeEvent.layout.height)}
+          style={hasSidePanel ? [styles.sidePanel, { width: sidePanelWidth }] : styles.bottomPanel}
+        >
+          {isTablet && <SideThreadList />}
+          <ScrollView bounces={false} style={styles.controls}>
+            <StatusStrip />
+            <ViewerToolbar />
+          </ScrollView>
+        </View>
+      </View>
+      {isRenaming && <RenameDialog design={design} onClose={() => setIsRenaming(false)} />}
+    </Screen>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  body: { flex: 1 },
+  sideBySide: { flexDirection: 'row' },
+  bottomPanel: { maxHeight: '55%' },
+  sidePanel: { justifyContent: 'center', borderTopWidth: 1, borderTopColor: colors.border },
+  controls: { flexGrow: 0 },
+}));

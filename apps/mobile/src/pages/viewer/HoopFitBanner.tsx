@@ -1,0 +1,76 @@
+import { formatExcess, getFitAdvice, type FitAdvice } from '@tambour/hoops';
+import type { ReactElement } from 'react';
+
+import { Banner, type BannerAction } from '../../components/Banner';
+import { useHoopStore, useLibraryStore, useSettings } from '../../contexts/StoreContext';
+import { useHoopFit } from '../../designs/useHoopFit';
+import { useOpenDesign } from '../../designs/useOpenDesign';
+import { CUSTOM_HOOP_BRAND } from '../../storage/hoopRepository';
+import { useRotateDesign } from './useRotateDesign';
+
+const APPROXIMATE_NOTE = "This hoop's outline is approximate.";
+
+/** Shown unless the design fits. It is compact under a sheet, which leaves little room and takes the touches. */
+export function HoopFitBanner({ isCompact }: { isCompact: boolean }): ReactElement | null {
+  const { units } = useSettings();
+  const { design, fitOutline } = useOpenDesign();
+  const hoopFit = useHoopFit();
+  const ownedHoops = useHoopStore((state) => state.ownedHoops);
+  const updateDesign = useLibraryStore((state) => state.updateDesign);
+  const rotateDesign = useRotateDesign();
+  if (hoopFit === null || hoopFit.result.verdict === 'fits') return null;
+
+  const { hoop, result } = hoopFit;
+  const isDamaged = design.parseState === 'damaged';
+  if (result.verdict === 'unconfirmed') {
+    const reason = isDamaged
+      ? 'Part of the design may be missing.'
+      : 'An oval hoop can only be checked against the stitches.';
+    return (
+      <Banner
+        tone="warning"
+        title="Hoop fit can't be confirmed"
+        description={isCompact ? undefined : reason}
+      />
+    );
+  }
+
+  const title = `Design exceeds hoop by ${formatExcess(result, units)}`;
+  // Advice would rest on the partial size of a damaged design.
+  if (isDamaged) return <Banner tone="error" title={title} />;
+
+  const advice = getFitAdvice(fitOutline, hoop, ownedHoops);
+  const { smallestOwnedHoop } = advice;
+  let action: BannerAction | undefined;
+  if (advice.fitsWhenRotated) {
+    action = { label: 'Turn', onPress: rotateDesign };
+  } else if (smallestOwnedHoop) {
+    action = {
+      label: `Use my ${smallestOwnedHoop.label}`,
+      onPress: () => updateDesign(design.id, { hoopId: smallestOwnedHoop.id }),
+    };
+  }
+  const description = [describeAdvice(advice, hoop.brand), hoop.isApproximate && APPROXIMATE_NOTE]
+    .filter(Boolean)
+    .join(' ');
+  return (
+    <Banner
+      tone="error"
+      title={title}
+      description={description}
+      action={isCompact ? undefined : action}
+    />
+  );
+}
+
+function describeAdvice(
+  { fitsWhenRotated, smallestBrandHoop, smallestOwnedHoop }: FitAdvice,
+  brand: string,
+): string {
+  if (fitsWhenRotated) return 'Fits if turned 90°.';
+  const hoop = smallestBrandHoop ?? smallestOwnedHoop;
+  if (hoop) return `Needs ${/^(8|[AEIOU])/i.test(hoop.label) ? 'an' : 'a'} ${hoop.label} hoop.`;
+  return brand === CUSTOM_HOOP_BRAND
+    ? 'Needs a larger hoop.'
+    : `Too big for every ${brand} hoop in the list.`;
+}

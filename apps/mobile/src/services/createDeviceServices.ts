@@ -1,0 +1,71 @@
+import { Skia, type SkSurface } from '@shopify/react-native-skia';
+import { Asset } from 'expo-asset';
+import { CryptoDigestAlgorithm, digest } from 'expo-crypto';
+import { File, Paths } from 'expo-file-system';
+import { impactAsync, ImpactFeedbackStyle } from 'expo-haptics';
+import { getLocales } from 'expo-localization';
+import { shareAsync } from 'expo-sharing';
+import { hide as hideSplashScreen } from 'expo-splash-screen';
+import { Share } from 'react-native';
+
+import packageJson from '../../package.json';
+import type { AssetModule, Services } from '../types/services';
+import { createDeviceFileStore } from './deviceFileStore';
+import { devicePrinter } from './devicePrinter';
+import { subscribeToIncomingFiles } from './incomingFiles';
+import { openDeviceDatabase } from './openDeviceDatabase';
+import { openLink } from './openLink';
+import { pickDirectory } from './pickDirectory';
+import { pickFiles } from './pickFiles';
+import { WebViewHtmlPreview } from './WebViewHtmlPreview';
+
+const SURFACE_SIZE_PX = 2048;
+
+export function createDeviceServices(): Services {
+  return {
+    openDatabase: openDeviceDatabase,
+    documents: createDeviceFileStore(Paths.document),
+    temporaryFiles: createDeviceFileStore(Paths.cache),
+    readAsset,
+    computeSha256,
+    pickFiles,
+    subscribeToIncomingFiles,
+    pickDirectory,
+    shareFile: (uri, mimeType) => shareAsync(uri, { mimeType }),
+    shareText: async (message) => {
+      await Share.share({ message });
+    },
+    openLink,
+    printer: devicePrinter,
+    HtmlPreview: WebViewHtmlPreview,
+    createSurface,
+    // A device without a vibration motor rejects, which needs no message.
+    playHapticTap: () => void impactAsync(ImpactFeedbackStyle.Light).catch(() => undefined),
+    hideSplashScreen,
+    regionCode: getLocales()[0].regionCode,
+    buildConfiguration: {
+      version: packageJson.version,
+      rateUrl: process.env.EXPO_PUBLIC_RATE_URL || null,
+      feedbackUrl: process.env.EXPO_PUBLIC_FEEDBACK_URL || null,
+    },
+  };
+}
+
+async function readAsset(assetModule: AssetModule): Promise<Uint8Array> {
+  const { localUri, name } = await Asset.fromModule(assetModule).downloadAsync();
+  if (localUri === null) throw new Error(`Asset ${name} has no localUri.`);
+  return new File(localUri).bytes();
+}
+
+async function computeSha256(bytes: Uint8Array): Promise<string> {
+  const digestBytes = new Uint8Array(
+    await digest(CryptoDigestAlgorithm.SHA256, bytes as Uint8Array<ArrayBuffer>),
+  );
+  return Array.from(digestBytes, (byte) => byte.toString(16).padStart(2, '0')).join('');
+}
+
+function createSurface(): SkSurface {
+  const surface = Skia.Surface.MakeOffscreen(SURFACE_SIZE_PX, SURFACE_SIZE_PX);
+  if (surface === null) throw new Error(`MakeOffscreen returned null for ${SURFACE_SIZE_PX} px.`);
+  return surface;
+}

@@ -1,0 +1,69 @@
+import { readDesign, type DesignReadResult } from '@tambour/formats';
+import { createFitOutline, createSizeOutline, type FitOutline } from '@tambour/hoops';
+import { getSizeMm, type PatternThread } from '@tambour/pattern';
+
+import type { DesignContent, DesignThread } from '../types/design';
+import type { DesignRow } from './designRow';
+
+/** Everything that is derived from a source file. */
+export interface ParsedSource {
+  content: DesignContent;
+  columns: Partial<DesignRow>;
+  threads: DesignThread[];
+  fitOutline: FitOutline;
+}
+
+/** @throws DesignReadError */
+export function parseSource(bytes: Uint8Array, fileName: string): ParsedSource {
+  const result = readDesign(bytes, fileName);
+  if (result.outcome === 'previewOnly') {
+    const { preview } = result;
+    return {
+      content: { kind: 'picture', imageBytes: preview.imageBytes },
+      columns: createColumns(result),
+      threads: createThreads(preview.threads, preview.threadStitchCounts),
+      fitOutline: createSizeOutline(preview),
+    };
+  }
+  const { pattern } = result;
+  return {
+    content: { kind: 'stitches', pattern },
+    columns: createColumns(result),
+    threads: createThreads(
+      pattern.threads,
+      pattern.blocks.map((block) => block.stitchCount),
+    ),
+    fitOutline: createFitOutline(pattern),
+  };
+}
+
+function createColumns(result: DesignReadResult): Partial<DesignRow> {
+  const summary =
+    result.outcome === 'previewOnly'
+      ? { ...result.preview, jumpCount: 0, trimCount: 0 }
+      : { ...result.pattern, ...getSizeMm(result.pattern.bounds) };
+  return {
+    format_id: result.formatId,
+    parse_state: result.outcome === 'design' ? 'parsed' : result.outcome,
+    width_mm: summary.widthMm,
+    height_mm: summary.heightMm,
+    stitch_count: summary.stitchCount,
+    jump_count: summary.jumpCount,
+    trim_count: summary.trimCount,
+    color_change_count: Math.max(summary.threads.length - 1, 0),
+    metadata: JSON.stringify(summary.metadata),
+  };
+}
+
+function createThreads(
+  sources: readonly PatternThread[],
+  stitchCounts: readonly (number | null)[],
+): DesignThread[] {
+  return sources.map((source, index) => ({
+    index,
+    stitchCount: stitchCounts[index] ?? null,
+    source,
+    override: null,
+    match: null,
+  }));
+}

@@ -1,0 +1,14 @@
+declare module '*.pes' {
+  const assetModule: number;
+  export default assetModule;
+}
+
+declare module '*.png' {
+  const assetModule: number;
+  export default assetModule;
+}
+
+declare module '*.ttf' {
+  const assetModule: number;
+  export default assetModule;
+}

@@ -1,0 +1,60 @@
+import { Skia } from '@shopify/react-native-skia';
+import { Asset } from 'expo-asset';
+
+import packageJson from '../../apps/mobile/package.json';
+import type { Services } from '../../apps/mobile/src/types/services';
+import { computeSha256 } from '../fakes/computeSha256';
+import { downloadBlob, pickBrowserFiles, subscribeToDroppedFiles } from './browserFiles';
+import { createBrowserPrinter, IframeHtmlPreview } from './browserPrinter';
+import { BlobUrlFileStore } from './BlobUrlFileStore';
+import { openPersistentDatabase, openPersistentFileStore } from './persistentStorage';
+
+const SURFACE_SIZE_PX = 2048;
+
+/** Browser stand-ins: IndexedDB for storage, downloads for sharing, and dropped files for "Open in". */
+export async function createPreviewServices(): Promise<Services> {
+  const [database, documents] = await Promise.all([
+    openPersistentDatabase(),
+    openPersistentFileStore(),
+  ]);
+  const temporaryFiles = new BlobUrlFileStore();
+
+  return {
+    openDatabase: () => database,
+    documents,
+    temporaryFiles,
+    readAsset: async (assetModule) =>
+      new Uint8Array(await (await fetch(Asset.fromModule(assetModule).uri)).arrayBuffer()),
+    computeSha256,
+    pickFiles: pickBrowserFiles,
+    subscribeToIncomingFiles: subscribeToDroppedFiles,
+    pickDirectory: async () => ({
+      listFileNames: () => [],
+      writeFile: async (fileName, bytes) => downloadBlob(fileName, new Blob([bytes.slice()])),
+    }),
+    shareFile: async (uri) => {
+      const file = temporaryFiles.getFileByUri(uri);
+      downloadBlob(file.name, file);
+    },
+    shareText: async (text) => downloadBlob('shared.txt', new Blob([text])),
+    openLink: async (url) => {
+      if (!navigator.onLine) throw new Error(`Cannot open ${url}: the browser is offline.`);
+      window.open(url, '_blank', 'noopener');
+    },
+    printer: createBrowserPrinter(),
+    HtmlPreview: IframeHtmlPreview,
+    createSurface: () => {
+      const surface = Skia.Surface.MakeOffscreen(SURFACE_SIZE_PX, SURFACE_SIZE_PX);
+      if (surface === null) throw new Error('The browser has no WebGL.');
+      return surface;
+    },
+    playHapticTap: () => undefined,
+    hideSplashScreen: () => undefined,
+    regionCode: new Intl.Locale(navigator.language).region ?? null,
+    buildConfiguration: {
+      version: packageJson.version,
+      rateUrl: process.env.EXPO_PUBLIC_RATE_URL || null,
+      feedbackUrl: process.env.EXPO_PUBLIC_FEEDBACK_URL || null,
+    },
+  };
+}
