@@ -1,23 +1,11 @@
 import { chromium, type Page } from '@playwright/test';
 import type { StitchPattern } from '@tambour/pattern';
 import { build } from 'esbuild';
-import { existsSync, readFileSync } from 'node:fs';
+import { readFileSync } from 'node:fs';
 import path from 'node:path';
 
+import { findChromium } from '../findChromium';
 import type { ThreadPageGlobals } from './threadPage';
-
-const CHROMIUM_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
-
-function findChromium(): string {
-  const executablePath =
-    process.env.CHROMIUM_PATH ??
-    (process.env.PATH ?? '')
-      .split(path.delimiter)
-      .flatMap((directory: string) => CHROMIUM_NAMES.map((name) => path.join(directory, name)))
-      .find(existsSync);
-  if (!executablePath) throw new Error('Chromium is not on PATH, and CHROMIUM_PATH is not set.');
-  return executablePath;
-}
 
 async function loadCanvasKit(page: Page): Promise<void> {
   const scriptPath = require.resolve('canvaskit-wasm/full');

@@ -21,12 +21,12 @@ const { teal, seafoam, madder, apricot, ivory, ochre } = THREADS;
 
 /** Each of the eight arms of the star is a 3 × 3 grid of diamonds, colored ring by ring. */
 const DIAMONDS_PER_SIDE = 3;
-const DIAMOND_SIDE_MM = 6.75;
+const DIAMOND_SIDE_MM = 6.6;
 const RING_THREADS = [ochre, madder, apricot, ivory, seafoam];
 const ARM_SIDE_MM = DIAMONDS_PER_SIDE * DIAMOND_SIDE_MM;
 /** Half the width of the square that holds the star, and of the whole block. */
 const FIELD_MM = ARM_SIDE_MM * (1 + Math.SQRT1_2);
-const BLOCK_MM = 46;
+const BLOCK_MM = 45.2;
 const GEESE_PER_SIDE = 12;
 
 interface PalmetteStyle {

@@ -63,14 +63,14 @@ const PEONY_OUTER_PETAL = {
   rim: berry,
   outer: rose,
   inner: berry,
-  blendStart: 0.52,
-  widthScale: 1.28,
+  blendStart: 0.62,
+  widthScale: 1.12,
 };
 
 /** Two blended tones with a rolled satin rim. */
 function createShadedPetal(petal: Fan, style: PetalStyle): Shape[] {
   const { blendStart } = style;
-  const outerBand = sliceFan(petal, blendStart - 0.08, 0.98);
+  const outerBand = sliceFan(petal, blendStart, 0.98);
   const innerBand = sliceFan(petal, 0, blendStart + 0.3);
   const outline = getFanOutline(petal, 0.5);
   const rim = sliceCurve(createPolyline(...outline), 0.1, 0.9);
@@ -115,7 +115,7 @@ export function createWildRose(blossom: Blossom): Shape[] {
 export function createPeony(blossom: Blossom): Shape[] {
   const innerRing = {
     ...blossom,
-    radiusMm: 0.66 * blossom.radiusMm,
+    radiusMm: 0.75 * blossom.radiusMm,
     angleDegrees: blossom.angleDegrees + 36,
   };
   return [
