@@ -27,6 +27,10 @@ export class ImageLayer {
 
   constructor(private readonly owner: LayerOwner) {}
 
+  get isRendering(): boolean {
+    return this.pendingJob !== null;
+  }
+
   /**
    * Starts `job` unless the layer already holds `content`. A pending job with the same key is left
    * to finish, so that a moving playhead cannot starve the layer.

@@ -7,7 +7,12 @@ import type { RegionImage } from '../surface';
 import { DisposalQueue } from './disposalQueue';
 import { ImageLayer, type LayerOwner } from './imageLayer';
 import { renderOverview, type ProgressListener } from './renderOverview';
-import { EMPTY_SCENE_FRAME, type SceneFrame, type SceneOptions } from './sceneFrame';
+import {
+  EMPTY_SCENE_FRAME,
+  type SceneFrame,
+  type SceneOptions,
+  type SceneStatus,
+} from './sceneFrame';
 import { StitchLayers } from './stitchLayers';
 
 const MAX_OVERVIEW_PIXELS_PER_MM = 32;
@@ -61,10 +66,10 @@ export class Scene {
     const { options } = this;
     if (options === null || this.isStopped) return;
     try {
-      const isReady = this.requestImages(options);
+      const status = this.requestImages(options);
       this.publishFrame({
-        status: isReady ? 'ready' : 'building',
-        progress: isReady ? 1 : this.frame.progress,
+        status,
+        progress: status === 'building' ? this.frame.progress : 1,
         shadow: this.shadow.current,
         overview: { cachedImage: this.overview.current, tailPicture: null },
         ...this.stitchLayers?.getFrameLayers(options),
@@ -74,8 +79,8 @@ export class Scene {
     }
   }
 
-  /** Returns true once a complete overview exists; the other layers wait for it. */
-  private requestImages(options: SceneOptions): boolean {
+  /** The other layers wait for the first complete overview. */
+  private requestImages(options: SceneOptions): SceneStatus {
     const designSize = getSourceSizeMm(this.source);
     const surfaceSizePx = this.queue.getSurface().width();
     const region = createDesignRegion(designSize, surfaceSizePx, MAX_OVERVIEW_PIXELS_PER_MM);
@@ -83,13 +88,14 @@ export class Scene {
     const key = options.threadHexes.join();
     this.overview.request({ key, chunkCount }, this.createOverviewJob(region, options));
     const overviewImage = this.overview.current;
-    if (overviewImage?.chunkCount !== chunkCount) return false;
+    if (overviewImage?.chunkCount !== chunkCount) return 'building';
 
     this.shadow.request({ key: overviewImage.key, chunkCount }, (surface) =>
       renderDropShadow(surface, overviewImage, designSize),
     );
     this.stitchLayers?.requestImages(options, region);
-    return true;
+    const layers = [this.overview, this.shadow, this.stitchLayers];
+    return layers.some((layer) => layer?.isRendering) ? 'updating' : 'ready';
   }
 
   private createOverviewJob(region: Region, { threadHexes }: SceneOptions): RenderJob<RegionImage> {

@@ -21,7 +21,8 @@ export interface StitchLayerFrame {
   tailPicture: SkPicture | null;
 }
 
-export type SceneStatus = 'building' | 'ready' | 'failed';
+/** `building`: no complete overview exists yet. `updating`: some image is being replaced. */
+export type SceneStatus = 'building' | 'updating' | 'ready' | 'failed';
 
 /** What a canvas draws, from bottom to top, in design space. */
 export interface SceneFrame {

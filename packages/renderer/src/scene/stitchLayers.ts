@@ -30,6 +30,11 @@ export class StitchLayers {
     this.jumps = new ImageLayer(owner);
   }
 
+  get isRendering(): boolean {
+    const layers = [this.viewport, this.jumps, this.playback?.layer];
+    return layers.some((layer) => layer?.isRendering) || this.playback?.isSeeking === true;
+  }
+
   /** Requests the images that are missing or outdated. */
   requestImages(options: SceneOptions, overviewRegion: Region): void {
     const surfaceSizePx = this.owner.queue.getSurface().width();

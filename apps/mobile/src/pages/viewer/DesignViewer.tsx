@@ -7,6 +7,8 @@ import { useOpenDesign } from '../../designs/useOpenDesign';
 import { createThemedStyles } from '../../theme/createThemedStyles';
 import { useWindowLayout } from '../../theme/useWindowLayout';
 import { CanvasArea } from './CanvasArea';
+import { PlayerPanel } from './player/PlayerPanel';
+import { usePlayback } from './player/usePlayback';
 import { SideThreadList } from './SideThreadList';
 import { StatusStrip } from './StatusStrip';
 import { useViewerMenu } from './useViewerMenu';
@@ -14,7 +16,8 @@ import { ViewerToolbar } from './ViewerToolbar';
 
 export function DesignViewer(): ReactElement {
   const styles = useStyles();
-  const { design } = useOpenDesign();
+  const { design, pattern, threads } = useOpenDesign();
+  const { playback, openPlayer, closePlayer } = usePlayback(pattern);
   const { isTablet, sidePanelWidth } = useWindowLayout();
   const [isRenaming, setIsRenaming] = useState(false);
   const [controlsHeight, setControlsHeight] = useState(0);
@@ -24,15 +27,21 @@ export function DesignViewer(): ReactElement {
   return (
     <Screen title={design.displayName} menuItems={menuItems}>
       <View style={[styles.body, hasSidePanel && styles.sideBySide]}>
-        <CanvasArea controlsHeight={hasSidePanel ? 0 : controlsHeight} playback={null} />
+        <CanvasArea controlsHeight={hasSidePanel ? 0 : controlsHeight} playback={playback} />
         <View
           onLayout={({ nativeEvent }) => setControlsHeight(nativeEvent.layout.height)}
           style={hasSidePanel ? [styles.sidePanel, { width: sidePanelWidth }] : styles.bottomPanel}
         >
           {isTablet && <SideThreadList />}
           <ScrollView bounces={false} style={styles.controls}>
-            <StatusStrip />
-            <ViewerToolbar />
+            {playback ? (
+              <PlayerPanel playback={playback} threads={threads} onDone={closePlayer} />
+            ) : (
+              <>
+                <StatusStrip />
+                <ViewerToolbar onPlay={openPlayer} />
+              </>
+            )}
           </ScrollView>
         </View>
       </View>

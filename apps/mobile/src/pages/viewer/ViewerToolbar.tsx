@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import FileText from 'lucide-react-native/icons/file-text';
 import Info from 'lucide-react-native/icons/info';
 import Palette from 'lucide-react-native/icons/palette';
+import Play from 'lucide-react-native/icons/play';
 import Scan from 'lucide-react-native/icons/scan';
 import Share from 'lucide-react-native/icons/share';
 import Spline from 'lucide-react-native/icons/spline';
@@ -26,7 +27,7 @@ const PAGE_BUTTONS = [
   { label: 'Worksheet', icon: FileText, routeName: 'Worksheet' },
 ] as const;
 
-export function ViewerToolbar(): ReactElement {
+export function ViewerToolbar({ onPlay }: { onPlay: () => void }): ReactElement {
   const styles = useStyles();
   const navigation = useNavigation();
   const { design, pattern } = useOpenDesign();
@@ -57,6 +58,13 @@ export function ViewerToolbar(): ReactElement {
           icon={Scan}
           isActive={design.hoopId !== null}
           onPress={() => navigation.navigate('HoopSheet')}
+          style={styles.chip}
+        />
+        <Chip
+          label="Play"
+          icon={Play}
+          isDisabled={!hasStitches}
+          onPress={onPlay}
           style={styles.chip}
         />
       </View>

@@ -1,4 +1,4 @@
-import { getSourceSizeMm } from '@tambour/renderer';
+import { EMPTY_SCENE_FRAME, getSourceSizeMm } from '@tambour/renderer';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View, type AccessibilityActionEvent } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
@@ -33,7 +33,7 @@ const ACCESSIBILITY_ACTIONS = [
 export function DesignCanvas(props: DesignCanvasProps): ReactElement {
   const { insets, accessibilityLabel, onFit, ...content } = props;
   const [size, setSize] = useState<CanvasSize>({ width: 0, height: 0 });
-  const [renderProgress, setRenderProgress] = useState<RenderProgress | null>(null);
+  const [{ status, progress }, setRenderProgress] = useState<RenderProgress>(EMPTY_SCENE_FRAME);
   const [attemptCount, setAttemptCount] = useState(0);
   const designSize = getSourceSizeMm(content.source);
   const { layout, fitKey } = useCameraLayout(size, insets, designSize, content.hoopOutline);
@@ -68,7 +68,7 @@ export function DesignCanvas(props: DesignCanvasProps): ReactElement {
           accessible
           role="img"
           aria-label={accessibilityLabel}
-          aria-busy={renderProgress === null || renderProgress.status === 'building'}
+          aria-busy={status === 'building' || status === 'updating'}
           accessibilityActions={ACCESSIBILITY_ACTIONS}
           onAccessibilityAction={runAccessibilityAction}
           onLayout={({
@@ -91,10 +91,8 @@ export function DesignCanvas(props: DesignCanvasProps): ReactElement {
         </View>
       </GestureDetector>
       <View style={[styles.overlay, { bottom: insets.bottom }]}>
-        {renderProgress?.status === 'building' && (
-          <RenderProgressBadge progress={renderProgress.progress} />
-        )}
-        {renderProgress?.status === 'failed' && (
+        {status === 'building' && <RenderProgressBadge progress={progress} />}
+        {status === 'failed' && (
           <Banner
             tone="error"
             title="Couldn't draw this design."
