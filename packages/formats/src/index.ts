@@ -2,6 +2,15 @@ export { DesignReadError, type DesignReadErrorCode } from './reading/designReadE
 export { MAX_COMMAND_COUNT, MAX_FILE_BYTE_SIZE, MAX_SIDE_MM } from './reading/limits';
 export { readDesign, type DesignReadResult } from './reading/readDesign';
 export type { DesignPreview } from './reading/readerResult';
-export * from './registry';
+export {
+  COLOR_SIDECAR_EXTENSIONS,
+  getFormat,
+  listFormats,
+  splitFileName,
+  type ColorSupport,
+  type FileNameParts,
+  type FormatEntry,
+  type FormatId,
+} from './registry';
 export * from './sidecars';
 export * from './writing';

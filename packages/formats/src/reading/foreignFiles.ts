@@ -18,7 +18,7 @@ export function isPrintableByte(byte: number): boolean {
   return (byte >= 0x20 && byte <= 0x7e) || byte === 0x09 || byte === 0x0a || byte === 0x0d;
 }
 
-/** Pass the record area only: a header padded with blanks is itself text. */
+/** Pass the record area only: blank padding in a header or a trailer is itself text. */
 export function isText(recordBytes: Uint8Array): boolean {
   const sample = recordBytes.subarray(0, TEXT_SAMPLE_LENGTH);
   if (sample.filter(isPrintableByte).length >= sample.length * MIN_PRINTABLE_SHARE) return true;

@@ -38,7 +38,7 @@ export function keepIfPlausible(
     stitchCount >= 2 &&
     !exceedsMaxSide(bounds) &&
     bytes.subarray(endOffset + MAX_TRAILER_LENGTH).every((byte) => PADDING_BYTES.includes(byte)) &&
-    !isText(bytes.subarray(startOffset));
+    !isText(bytes.subarray(startOffset, endOffset));
   return isPlausible ? result : null;
 }
 

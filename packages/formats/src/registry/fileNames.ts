@@ -2,6 +2,11 @@ import { listFormats } from './formats';
 
 export const COLOR_SIDECAR_EXTENSIONS = ['inf', 'edr', 'col', 'rgb'] as const;
 
+export type ColorSidecarExtension = (typeof COLOR_SIDECAR_EXTENSIONS)[number];
+
+/** What browsers and mail clients append to a file of a type that they do not know. */
+const APPENDED_SUFFIXES = ['bin', 'txt', 'download'];
+
 export interface FileNameParts {
   baseName: string;
   /** Lower-case and without the dot; empty when the name has none. */
@@ -9,14 +14,22 @@ export interface FileNameParts {
 }
 
 /**
- * Splits a name at its extension. A suffix that a browser or mail client appended to a known
- * extension is dropped: `Rose (1).PES.bin` gives `Rose (1)` and `pes`.
+ * Splits a name at its extension. A suffix that was appended to a known extension is dropped:
+ * `Rose (1).PES.bin` gives `Rose (1)` and `pes`. A sidecar that is named after its design's whole
+ * name gets the design's base name: `Rose.dst.edr` gives `Rose` and `edr`.
  */
 export function splitFileName(fileName: string): FileNameParts {
   const outerParts = splitAtLastDot(fileName.trim());
-  if (isKnownExtension(outerParts.extension)) return outerParts;
   const innerParts = splitAtLastDot(outerParts.baseName);
-  return isKnownExtension(innerParts.extension) ? innerParts : outerParts;
+  if (!isKnownExtension(innerParts.extension)) return outerParts;
+  if (APPENDED_SUFFIXES.includes(outerParts.extension)) return innerParts;
+  return isColorSidecarExtension(outerParts.extension)
+    ? { baseName: innerParts.baseName, extension: outerParts.extension }
+    : outerParts;
+}
+
+export function isColorSidecarExtension(extension: string): extension is ColorSidecarExtension {
+  return COLOR_SIDECAR_EXTENSIONS.some((candidate) => candidate === extension);
 }
 
 function splitAtLastDot(fileName: string): FileNameParts {
@@ -28,7 +41,7 @@ function splitAtLastDot(fileName: string): FileNameParts {
 
 function isKnownExtension(extension: string): boolean {
   return (
-    COLOR_SIDECAR_EXTENSIONS.some((sidecarExtension) => sidecarExtension === extension) ||
+    isColorSidecarExtension(extension) ||
     listFormats().some((format) => format.extensions.includes(extension))
   );
 }

@@ -5,15 +5,16 @@ import { DesignReadError } from '../reading/designReadError';
 import { hasForeignSignature, isText } from '../reading/foreignFiles';
 import { cleanLabel, decodeText } from '../reading/headerText';
 import { decodeHex, decodeRgbTable } from '../reading/threadEntries';
-import { splitFileName, type COLOR_SIDECAR_EXTENSIONS } from '../registry';
-
-type SidecarExtension = (typeof COLOR_SIDECAR_EXTENSIONS)[number];
+import { isColorSidecarExtension, splitFileName, type ColorSidecarExtension } from '../registry';
 
 /** Room for 1,000 threads with long names. */
 const MAX_SIDECAR_BYTE_SIZE = 256 * 1024;
 const RGB_ENTRY_LENGTH = 4;
 
-const SIDECAR_READERS: Record<SidecarExtension, (bytes: Uint8Array) => PatternThread[] | null> = {
+const SIDECAR_READERS: Record<
+  ColorSidecarExtension,
+  (bytes: Uint8Array) => PatternThread[] | null
+> = {
   inf: readInf,
   edr: readRgbList,
   col: readCol,
@@ -21,7 +22,7 @@ const SIDECAR_READERS: Record<SidecarExtension, (bytes: Uint8Array) => PatternTh
 };
 
 export function isColorSidecarName(fileName: string): boolean {
-  return isSidecarExtension(splitFileName(fileName).extension);
+  return isColorSidecarExtension(splitFileName(fileName).extension);
 }
 
 /**
@@ -31,17 +32,13 @@ export function isColorSidecarName(fileName: string): boolean {
 export function readColorSidecar(bytes: Uint8Array, fileName: string): PatternThread[] {
   const { extension } = splitFileName(fileName);
   const threads =
-    isSidecarExtension(extension) && bytes.length <= MAX_SIDECAR_BYTE_SIZE
+    isColorSidecarExtension(extension) && bytes.length <= MAX_SIDECAR_BYTE_SIZE
       ? parseOrNull(() => SIDECAR_READERS[extension](bytes))
       : null;
   if (!threads?.length) {
     throw new DesignReadError('unsupported', `${fileName} is not a readable color list.`);
   }
   return threads;
-}
-
-function isSidecarExtension(extension: string): extension is SidecarExtension {
-  return Object.keys(SIDECAR_READERS).includes(extension);
 }
 
 function readInf(bytes: Uint8Array): PatternThread[] {

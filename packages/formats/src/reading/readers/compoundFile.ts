@@ -30,8 +30,8 @@ export type StreamReader = (name: string) => Uint8Array | null;
 
 /**
  * Opens an [MS-CFB] container. Streams are copied on demand and no chain can outgrow the file.
- * The `cfb` package offers neither: it loops forever on a cyclic directory, and without Node's
- * Buffer it expands every stream into an array of numbers.
+ * The `cfb` package offers neither: it follows a cyclic directory until memory runs out, and
+ * without Node's Buffer it holds the file as arrays of numbers, at about 20 times its size.
  */
 export function openCompoundFile(bytes: Uint8Array): StreamReader {
   const sectorShift = new ByteCursor(bytes, 0x1e).readUint16();

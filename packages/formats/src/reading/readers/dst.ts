@@ -57,7 +57,8 @@ function readRecords(bytes: Uint8Array, startOffset: number, header?: DstHeader)
   if (sample.validCount < sample.recordCount * MIN_VALID_SHARE) return null;
   if (!header) {
     const isTooShort = sample.recordCount < (sample.hasEndRecord ? 1 : MIN_RECORD_COUNT);
-    if (isTooShort || isText(bytes.subarray(startOffset))) return null;
+    const sampleEndOffset = startOffset + sample.recordCount * TERNARY_RECORD_LENGTH;
+    if (isTooShort || isText(bytes.subarray(startOffset, sampleEndOffset))) return null;
   }
 
   const recordCount = (bytes.length - startOffset) / TERNARY_RECORD_LENGTH;

@@ -20,7 +20,7 @@ export function readMax(bytes: Uint8Array): ReaderResult {
     builder.stitchTo(x, y);
   }
   const result = builder.build({ isDamaged: false });
-  return keepIfPlausible(result, bytes, { startOffset: MAX_RECORD_OFFSET });
+  return keepIfPlausible(result, bytes.subarray(0, endOffset), { startOffset: MAX_RECORD_OFFSET });
 }
 
 /** SPX holds relative stitches of one color, with dy split over two fields. */

@@ -1,8 +1,7 @@
 import type { PatternThread } from '@tambour/pattern';
 
 import { createDataView, createSignedView, isAllZero, readUint32At } from '../byteCursor';
-import { MAX_BLOCK_COUNT } from '../limits';
-import { PatternBuilder } from '../patternBuilder';
+import { assertBlockCount, PatternBuilder } from '../patternBuilder';
 import type { ReaderResult } from '../readerResult';
 import { decodeRgbTable } from '../threadEntries';
 
@@ -21,6 +20,12 @@ const LAST_SELECT_SLOT = 0x11;
 const COMPUCON_END = 0x18;
 const END = 0x7f;
 
+interface EndRecord {
+  endOffset: number;
+  /** The number of color slots that the records use. */
+  slotCount: number;
+}
+
 export function readXxx(bytes: Uint8Array): ReaderResult {
   if (bytes.length <= RECORD_OFFSET + 4) return null;
   const builder = new PatternBuilder((bytes.length - RECORD_OFFSET) / 2);
@@ -32,13 +37,13 @@ export function readXxx(bytes: Uint8Array): ReaderResult {
       readUint32At(bytes, RECORD_COUNT_OFFSET) > 0;
     return hasHeader ? builder.build({ isDamaged: true }) : null;
   }
-  return builder.build({ isDamaged: false, threads: readSlots(bytes, termination.endOffset) });
+  return builder.build({ isDamaged: false, threads: readSlots(bytes, termination) });
 }
 
 /** Slots of `00 R G B` follow the end record and two zero bytes. */
-function readSlots(bytes: Uint8Array, endOffset: number): PatternThread[] {
+function readSlots(bytes: Uint8Array, { endOffset, slotCount }: EndRecord): PatternThread[] {
   const slotOffset = endOffset + 6;
-  const slots = bytes.subarray(slotOffset, slotOffset + SLOT_LENGTH * MAX_BLOCK_COUNT);
+  const slots = bytes.subarray(slotOffset, slotOffset + SLOT_LENGTH * slotCount);
   if (bytes[endOffset + 1] === COMPUCON_END && isAllZero(slots)) return [];
   return decodeRgbTable(slots, SLOT_LENGTH, 1);
 }
@@ -46,7 +51,7 @@ function readSlots(bytes: Uint8Array, endOffset: number): PatternThread[] {
 function decodeRecords(
   builder: PatternBuilder,
   bytes: Uint8Array,
-): { endOffset: number } | 'endOfData' | 'unknownEscape' {
+): EndRecord | 'endOfData' | 'unknownEscape' {
   const signedBytes = createSignedView(bytes);
   const view = createDataView(bytes);
   const byteLength = bytes.length;
@@ -77,7 +82,7 @@ function decodeRecords(
     const dx = signedBytes[offset + 2];
     const dy = -signedBytes[offset + 3];
     if (code === END || (code === COMPUCON_END && declaredEndOffset <= offset)) {
-      return { endOffset: offset };
+      return { endOffset: offset, slotCount: highestSlot + 1 };
     } else if (code === JUMP) {
       builder.jumpBy(dx, dy);
     } else if (code === TRIM) {
@@ -86,6 +91,7 @@ function decodeRecords(
     } else if (code >= NEXT_SLOT) {
       slot = getNextSlot(code, slot, highestSlot);
       highestSlot = Math.max(highestSlot, slot);
+      assertBlockCount(highestSlot);
       builder.selectThread(slot);
       builder.moveBy(dx, dy);
     } else {
