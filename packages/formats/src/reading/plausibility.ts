@@ -5,7 +5,8 @@ import { MAX_SIDE_MM } from './limits';
 import type { ReaderResult, StitchResult } from './readerResult';
 
 const MAX_TRAILER_LENGTH = 512;
-const PADDING_BYTES = [0x00, 0x1a, 0x20, 0xff];
+const MAX_TRAILER_SHARE = 0.25;
+const END_RECORD_LENGTH = 4;
 /** Random bytes give a mean of about 85. */
 const MAX_MEAN_STITCH_LENGTH = 60;
 
@@ -13,6 +14,8 @@ export interface RecordRange {
   startOffset: number;
   /** The offset of the end record. Absent for a format that has none. */
   endOffset?: number;
+  /** Selects stricter checks, for records that random data would satisfy. */
+  isAlmostAnyByteLegal?: boolean;
 }
 
 export function getLongerSide({ minX, minY, maxX, maxY }: Bounds): number {
@@ -30,19 +33,35 @@ export function exceedsMaxSide(bounds: Bounds): boolean {
 export function keepIfPlausible(
   result: ReaderResult,
   bytes: Uint8Array,
-  { startOffset, endOffset = bytes.length }: RecordRange,
+  { startOffset, endOffset = bytes.length, isAlmostAnyByteLegal = false }: RecordRange,
 ): StitchResult | null {
   if (result?.outcome !== 'design') return null;
-  const { stitchCount, bounds } = result.pattern;
+  const { pattern } = result;
+  // Where almost any byte is legal, random data meets an end record early and leaves a long trailer.
+  const maxTrailerLength = isAlmostAnyByteLegal
+    ? Math.min(
+        MAX_TRAILER_LENGTH,
+        END_RECORD_LENGTH + (endOffset - startOffset) * MAX_TRAILER_SHARE,
+      )
+    : MAX_TRAILER_LENGTH;
   const isPlausible =
-    stitchCount >= 2 &&
-    !exceedsMaxSide(bounds) &&
-    bytes.subarray(endOffset + MAX_TRAILER_LENGTH).every((byte) => PADDING_BYTES.includes(byte)) &&
-    !isText(bytes.subarray(startOffset, endOffset));
+    pattern.stitchCount >= 2 &&
+    !exceedsMaxSide(pattern.bounds) &&
+    isPaddingFrom(bytes, endOffset + Math.floor(maxTrailerLength)) &&
+    !isText(bytes.subarray(startOffset, endOffset)) &&
+    (!isAlmostAnyByteLegal || hasPlausibleStitchLengths(pattern));
   return isPlausible ? result : null;
 }
 
-/** The additional check for formats in which almost any byte is a legal record. */
+function isPaddingFrom(bytes: Uint8Array, startOffset: number): boolean {
+  for (let offset = startOffset; offset < bytes.length; offset++) {
+    const byte = bytes[offset];
+    if (byte !== 0x00 && byte !== 0x1a && byte !== 0x20 && byte !== 0xff) return false;
+  }
+  return true;
+}
+
+/** True when the stitches are, on average, shorter than those of random data. */
 export function hasPlausibleStitchLengths({ x, y, kinds, stitchCount }: StitchPattern): boolean {
   const { stitch } = CommandKind;
   const { abs, max } = Math;
@@ -53,9 +72,4 @@ export function hasPlausibleStitchLengths({ x, y, kinds, stitchCount }: StitchPa
     lengthSum += max(abs(x[index] - x[index - 1]), abs(y[index] - y[index - 1]));
   }
   return lengthSum <= stitchCount * MAX_MEAN_STITCH_LENGTH;
-}
-
-/** Adds `hasPlausibleStitchLengths` to a result that passed `keepIfPlausible`. */
-export function keepIfStitchesAreShort(result: StitchResult | null): StitchResult | null {
-  return result && hasPlausibleStitchLengths(result.pattern) ? result : null;
 }

@@ -1,3 +1,5 @@
+import fc from 'fast-check';
+
 import { listFormats } from '../registry';
 import { MAX_COMMAND_COUNT, MAX_FILE_BYTE_SIZE } from './limits';
 import { readDesign } from './readDesign';
@@ -92,6 +94,21 @@ describe('foreign files', () => {
       .flatMap((format) => format.extensions)
       .filter((extension) => getOutcome(bytes, `a.${extension}`) !== 'unsupported');
     expect(acceptedExtensions).toEqual([]);
+  });
+});
+
+describe('random data', () => {
+  const randomFiles = fc.sample(
+    fc.noBias(fc.uint8Array({ minLength: 300, maxLength: 3000, size: 'max' })),
+    {
+      seed: 7,
+      numRuns: 100,
+    },
+  );
+
+  test.each(['exp', 'xxx', 'mit', 'new', 'stc', 'tap'])('is refused as %s', (extension) => {
+    const outcomes = new Set(randomFiles.map((bytes) => getOutcome(bytes, `a.${extension}`)));
+    expect([...outcomes]).toEqual(['unsupported']);
   });
 });
 

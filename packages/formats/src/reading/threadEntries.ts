@@ -22,3 +22,15 @@ export function decodeRgbTable(
 export function getPaletteEntry(paletteId: MachinePaletteId, index: number): ThreadEntry {
   return findPaletteThread(paletteId, index) ?? `index ${index}`;
 }
+
+/**
+ * Creates a thread from a file's own description. The chart `EMBROIDERY` is Brother's. The chart
+ * `PES` is no brand: it marks a design imported from PES, and its codes are palette numbers.
+ */
+export function createChartThread(
+  hex: string,
+  { brand, code, name }: Pick<PatternThread, 'brand' | 'code' | 'name'>,
+): PatternThread {
+  if (brand === 'PES') return createThread(hex, { name });
+  return createThread(hex, { brand: brand === 'EMBROIDERY' ? 'Brother' : brand, code, name });
+}

@@ -1,6 +1,7 @@
 import { hasTag, isAllZero } from '../byteCursor';
 import { isText } from '../foreignFiles';
 import { PatternBuilder } from '../patternBuilder';
+import { keepIfPlausible } from '../plausibility';
 import type { ReaderResult } from '../readerResult';
 import { DST_HEADER_LENGTH, parseDstHeader, type DstHeader } from './dstHeader';
 import {
@@ -11,7 +12,7 @@ import {
 
 const CHECKED_RECORD_COUNT = 2000;
 const MIN_VALID_SHARE = 0.95;
-/** The number of records that establishes their alignment, or a file without header and end record. */
+/** The number of records that establishes their alignment, or the format of a headerless file. */
 const MIN_RECORD_COUNT = 20;
 const T01_HEADER_LENGTH = 0x0c;
 const EXY_HEADER_LENGTH = 0x100;
@@ -55,11 +56,7 @@ function findRecordOffset(bytes: Uint8Array, textLength: number): number {
 function readRecords(bytes: Uint8Array, startOffset: number, header?: DstHeader): ReaderResult {
   const sample = sampleTernaryRecords(bytes, startOffset, CHECKED_RECORD_COUNT);
   if (sample.validCount < sample.recordCount * MIN_VALID_SHARE) return null;
-  if (!header) {
-    const isTooShort = sample.recordCount < (sample.hasEndRecord ? 1 : MIN_RECORD_COUNT);
-    const sampleEndOffset = startOffset + sample.recordCount * TERNARY_RECORD_LENGTH;
-    if (isTooShort || isText(bytes.subarray(startOffset, sampleEndOffset))) return null;
-  }
+  if (!header && isText(bytes.subarray(startOffset, sample.endOffset))) return null;
 
   const recordCount = (bytes.length - startOffset) / TERNARY_RECORD_LENGTH;
   const builder = new PatternBuilder(recordCount, 'jumpRun');
@@ -68,9 +65,13 @@ function readRecords(bytes: Uint8Array, startOffset: number, header?: DstHeader)
   const declaredCount = header?.declaredRecordCount ?? 0;
   const hasAllRecords =
     declaredCount > 0 && Number.isInteger(recordCount) && recordCount >= declaredCount;
-  return builder.build({
+  const result = builder.build({
     isDamaged: !hasEndRecord && !hasAllRecords,
     threads: header?.threads,
     metadata: header?.metadata,
   });
+  // Without a header, a few valid records can be chance.
+  return header || sample.recordCount >= MIN_RECORD_COUNT
+    ? result
+    : keepIfPlausible(result, bytes, { startOffset, endOffset: sample.endOffset });
 }

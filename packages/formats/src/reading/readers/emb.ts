@@ -1,11 +1,11 @@
-import { convertRgbToHex, createThread, UNITS_PER_MM, type PatternThread } from '@tambour/pattern';
+import { convertRgbToHex, UNITS_PER_MM, type PatternThread } from '@tambour/pattern';
 
 import { assignAssumedColors } from '../../palettes/assumedColors';
 import { ByteCursor, readUint32At } from '../byteCursor';
 import { cleanLabel, createMetadata, decodeLabel, decodeText } from '../headerText';
 import { MAX_BLOCK_COUNT } from '../limits';
 import type { ReaderResult } from '../readerResult';
-import { decodeHex } from '../threadEntries';
+import { createChartThread, decodeHex } from '../threadEntries';
 import { openCompoundFile } from './compoundFile';
 import { extractEmbImage } from './embImage';
 import { openPropertySet, type PropertySet } from './propertySet';
@@ -71,10 +71,10 @@ function readThreadRecords(design: PropertySet): PreviewBlock[] | null {
   const cursor = new ByteCursor(table);
   return cursor.readList(blockCount, () => {
     const stitchCount = readUint32At(cursor.readBytes(20), 8);
-    const [name, chart, code] = cursor.readList(3, () => decodeLabel(cursor.readBytes(256)));
+    const [name, brand, code] = cursor.readList(3, () => decodeLabel(cursor.readBytes(256)));
     cursor.skip(4);
     const hex = decodeHex(cursor.readBytes(4));
-    return { thread: createChartThread(hex, chart, code, name), stitchCount };
+    return { thread: createChartThread(hex, { brand, code, name }), stitchCount };
   });
 }
 
@@ -85,21 +85,11 @@ function readThreadText(design: PropertySet): PreviewBlock[] | null {
     .split('\n', MAX_BLOCK_COUNT)
     .map((line) => line.split('\t', 10).map(cleanLabel))
     .filter((fields) => fields.length === 10)
-    .map(([, , , count, , code, name, chart, , colorField]) => {
+    .map(([, , , count, , code, name, brand, , colorField]) => {
       const color = Number(colorField);
       const hex = convertRgbToHex([color & 0xff, (color >> 8) & 0xff, (color >> 16) & 0xff]);
       const stitchCount = /^\d+$/.test(count ?? '') ? Number(count) : null;
-      return { thread: createChartThread(hex, chart, code, name), stitchCount };
+      return { thread: createChartThread(hex, { brand, code, name }), stitchCount };
     });
   return blocks.length > 0 ? blocks : null;
-}
-
-/** A design imported from PES has the chart `PES`, whose codes are palette numbers. */
-function createChartThread(
-  hex: string,
-  chart: string | null,
-  code: string | null,
-  name: string | null,
-): PatternThread {
-  return createThread(hex, chart === 'PES' ? { name } : { brand: chart, code, name });
 }

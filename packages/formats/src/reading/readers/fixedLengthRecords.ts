@@ -1,9 +1,13 @@
 import { PatternBuilder, type HeaderFields } from '../patternBuilder';
-import { keepIfPlausible } from '../plausibility';
+import { keepIfPlausible, type RecordRange } from '../plausibility';
 import type { StitchResult } from '../readerResult';
 
 /** Applies the record at `offset` to `builder`, unless it is the end record or unknown. */
 export type RecordDecoder = (builder: PatternBuilder, offset: number) => 'end' | 'unknown' | void;
+
+interface RecordLayout extends Omit<RecordRange, 'endOffset'> {
+  recordLength: number;
+}
 
 /**
  * Reads a format without a signature whose records have a fixed length and finish with an end
@@ -11,8 +15,7 @@ export type RecordDecoder = (builder: PatternBuilder, offset: number) => 'end' |
  */
 export function readFixedLengthRecords(
   bytes: Uint8Array,
-  startOffset: number,
-  recordLength: number,
+  { startOffset, recordLength, isAlmostAnyByteLegal }: RecordLayout,
   decodeRecord: RecordDecoder,
   headerFields?: HeaderFields,
 ): StitchResult | null {
@@ -23,7 +26,11 @@ export function readFixedLengthRecords(
     if (termination === 'unknown') break;
     if (termination === 'end') {
       const result = builder.build({ ...headerFields, isDamaged: false });
-      return keepIfPlausible(result, bytes, { startOffset, endOffset: offset });
+      return keepIfPlausible(result, bytes, {
+        startOffset,
+        endOffset: offset,
+        isAlmostAnyByteLegal,
+      });
     }
   }
   return null;

@@ -1,6 +1,6 @@
 import { MalformedDataError } from '../byteCursor';
 
-const MAX_CODE_LENGTH = 16;
+export const MAX_CODE_LENGTH = 16;
 /** Encoders leave the last bits of a stream unwritten, so zeros are supplied past its end. */
 const MAX_OVERRUN_BIT_COUNT = 16;
 

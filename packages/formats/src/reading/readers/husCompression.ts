@@ -1,5 +1,5 @@
 import { MalformedDataError, parseOrNull } from '../byteCursor';
-import { BitReader, createSymbolDecoder, type SymbolDecoder } from './huffman';
+import { BitReader, createSymbolDecoder, MAX_CODE_LENGTH, type SymbolDecoder } from './huffman';
 
 const FIRST_MATCH_SYMBOL = 256;
 const MATCH_LENGTH_BIAS = 253;
@@ -56,7 +56,7 @@ function readDistance(reader: BitReader, symbol: number): number {
 function readSmallTable(reader: BitReader, hasSkip: boolean): SymbolDecoder {
   return readTable(reader, 5, (codeLengths) => {
     let length = reader.readBits(3);
-    if (length === 7) while (reader.readBits(1) === 1) length++;
+    if (length === 7) while (length <= MAX_CODE_LENGTH && reader.readBits(1) === 1) length++;
     codeLengths.push(length);
     if (hasSkip && codeLengths.length === 3) appendUnused(codeLengths, reader.readBits(2));
   });

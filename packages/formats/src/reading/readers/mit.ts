@@ -1,7 +1,7 @@
-import { keepIfStitchesAreShort } from '../plausibility';
 import type { ReaderResult } from '../readerResult';
 import { decodeSignMagnitudeByte, readFixedLengthRecords } from './fixedLengthRecords';
 
+const LAYOUT = { startOffset: 0, recordLength: 2, isAlmostAnyByteLegal: true };
 const UNITS_PER_STEP = 2;
 const CONTROL_MASK = 0x60;
 
@@ -16,7 +16,7 @@ export function readMit(bytes: Uint8Array): ReaderResult {
   const getControl = (offset: number): number =>
     ((bytes[offset] & CONTROL_MASK) >> 3) | ((bytes[offset + 1] & CONTROL_MASK) >> 5);
 
-  const result = readFixedLengthRecords(bytes, 0, 2, (builder, offset) => {
+  return readFixedLengthRecords(bytes, LAYOUT, (builder, offset) => {
     const control = getControl(offset);
     const dx = decodeSignMagnitudeByte(bytes[offset] & ~CONTROL_MASK) * UNITS_PER_STEP;
     const dy = -decodeSignMagnitudeByte(bytes[offset + 1] & ~CONTROL_MASK) * UNITS_PER_STEP;
@@ -25,5 +25,4 @@ export function readMit(bytes: Uint8Array): ReaderResult {
     if (control !== PAUSE) return builder.stitchBy(dx, dy);
     if (getControl(offset - 2) === USUAL_STITCH) return builder.changeColor();
   });
-  return keepIfStitchesAreShort(result);
 }

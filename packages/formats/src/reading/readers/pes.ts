@@ -1,11 +1,11 @@
-import { convertHexToRgb, convertRgbToHex, createThread } from '@tambour/pattern';
+import { convertHexToRgb, convertRgbToHex } from '@tambour/pattern';
 
 import { findPaletteThread } from '../../palettes';
 import type { ThreadEntry } from '../../palettes/assumedColors';
 import { readUint32At } from '../byteCursor';
 import { createMetadata, decodeText } from '../headerText';
 import type { ReaderResult } from '../readerResult';
-import { decodeRgbTable, getPaletteEntry } from '../threadEntries';
+import { createChartThread, decodeRgbTable, getPaletteEntry } from '../threadEntries';
 import { parsePecHeader, readPecRecords, type PecHeader } from './pec';
 import {
   FIRST_THREAD_TABLE_VERSION,
@@ -15,12 +15,6 @@ import {
 
 const TRAILER_INDEX_LIST_LENGTH = 128;
 const TRAILER_BITMAP_LENGTH = 144;
-
-/** Chart identifiers that are not the name of a thread brand. */
-const BRAND_BY_CHART = new Map([
-  ['EMBROIDERY', 'Brother'],
-  ['PES', null],
-]);
 
 /** Every version takes its stitches from the PEC block; the editor section adds names and colors. */
 export function readPes(bytes: Uint8Array): ReaderResult {
@@ -96,12 +90,11 @@ function createBlockThread(colorIndex: number, tableThread?: PesTableThread): Th
   const { hex, code, description, brand } = tableThread;
   // Brother stores the decimal palette index in place of a name.
   const isIndexDescription = description !== null && /^\d{1,2}$/.test(description);
-  const mappedBrand = BRAND_BY_CHART.get(brand ?? '');
-  return createThread(hex, {
+  return createChartThread(hex, {
     code,
     name: isIndexDescription
       ? (findPaletteThread('pec', Number(description))?.name ?? null)
       : description,
-    brand: mappedBrand === undefined ? brand : mappedBrand,
+    brand,
   });
 }

@@ -25,6 +25,7 @@ export interface SignMagnitudeLayout {
   getOperation: (opcode: number) => Operation | undefined;
   /** True when bit 7 of every control byte is set. */
   isMarked: boolean;
+  isAlmostAnyByteLegal?: boolean;
   /** True when the magnitudes of a stop or color change are no displacement. */
   isChangeStationary?: boolean;
   trimInference?: TrimInference;
@@ -48,7 +49,11 @@ export function readSignMagnitudeFile(
 ): StitchResult | null {
   const records = decodeSignMagnitudeRecords(bytes, startOffset, layout, headerFields);
   if (layout.isMarked && records.moveShare < MIN_MOVE_SHARE) return null;
-  return keepIfPlausible(records.result, bytes, { startOffset, endOffset: records.endOffset });
+  return keepIfPlausible(records.result, bytes, {
+    startOffset,
+    endOffset: records.endOffset,
+    isAlmostAnyByteLegal: layout.isAlmostAnyByteLegal,
+  });
 }
 
 export function decodeSignMagnitudeRecords(

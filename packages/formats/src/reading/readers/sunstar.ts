@@ -9,7 +9,7 @@ import {
 
 const SST_HEADER_LENGTH = 0xa0;
 const INB_HEADER_LENGTH = 0x2000;
-const DAT_HEADER_LENGTH = 0x100;
+const DAT_LAYOUT = { startOffset: 0x100, recordLength: 3 };
 
 const SST_OPERATIONS: Partial<Record<number, Operation>> = {
   0: 'stitch',
@@ -45,7 +45,7 @@ export function readDat(bytes: Uint8Array): ReaderResult {
 }
 
 function readSunstarDat(bytes: Uint8Array): ReaderResult {
-  return readFixedLengthRecords(bytes, DAT_HEADER_LENGTH, 3, (builder, offset) => {
+  return readFixedLengthRecords(bytes, DAT_LAYOUT, (builder, offset) => {
     const dx = decodeSignMagnitudeByte(bytes[offset]);
     const dy = -decodeSignMagnitudeByte(bytes[offset + 1]);
     switch (bytes[offset + 2]) {

@@ -65,7 +65,8 @@ export interface TernarySample {
   /** Excludes tape leader and the end record. */
   recordCount: number;
   validCount: number;
-  hasEndRecord: boolean;
+  /** The offset after the sample. */
+  endOffset: number;
 }
 
 /** Counts the well-formed records among the first `maxRecordCount`. */
@@ -77,18 +78,15 @@ export function sampleTernaryRecords(
   const lastOffset = bytes.length - TERNARY_RECORD_LENGTH;
   let recordCount = 0;
   let validCount = 0;
-  for (
-    let offset = startOffset;
-    offset <= lastOffset && recordCount < maxRecordCount;
-    offset += TERNARY_RECORD_LENGTH
-  ) {
+  let offset = startOffset;
+  for (; offset <= lastOffset && recordCount < maxRecordCount; offset += TERNARY_RECORD_LENGTH) {
     const third = bytes[offset + 2];
-    if ((third & END_BITS) === END_BITS) return { recordCount, validCount, hasEndRecord: true };
+    if ((third & END_BITS) === END_BITS) break;
     const weightBits = bytes[offset] | (bytes[offset + 1] << 8) | ((third & 0x0c) << 16);
     if (weightBits === 0 && third === 0) continue;
     recordCount++;
     // Opposite weights occupy adjacent bits, and a valid record never sets both.
     if ((third & 0x03) === 0x03 && (weightBits & (weightBits >> 1) & 0x555555) === 0) validCount++;
   }
-  return { recordCount, validCount, hasEndRecord: false };
+  return { recordCount, validCount, endOffset: offset };
 }

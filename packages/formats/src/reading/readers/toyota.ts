@@ -29,7 +29,7 @@ export function read10o(bytes: Uint8Array): ReaderResult {
 
 /** Records are a control byte, an unused byte, x and y. */
 export function read100(bytes: Uint8Array): ReaderResult {
-  return readFixedLengthRecords(bytes, 0, 4, (builder, offset) => {
+  return readFixedLengthRecords(bytes, { startOffset: 0, recordLength: 4 }, (builder, offset) => {
     const opcode = bytes[offset] & 0x1f;
     const dx = decodeSignMagnitudeByte(bytes[offset + 2]);
     const dy = -decodeSignMagnitudeByte(bytes[offset + 3]);

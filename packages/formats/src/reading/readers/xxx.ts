@@ -2,6 +2,7 @@ import type { PatternThread } from '@tambour/pattern';
 
 import { createDataView, createSignedView, isAllZero, readUint32At } from '../byteCursor';
 import { assertBlockCount, PatternBuilder } from '../patternBuilder';
+import { hasPlausibleStitchLengths, keepIfPlausible } from '../plausibility';
 import type { ReaderResult } from '../readerResult';
 import { decodeRgbTable } from '../threadEntries';
 
@@ -31,13 +32,17 @@ export function readXxx(bytes: Uint8Array): ReaderResult {
   const builder = new PatternBuilder((bytes.length - RECORD_OFFSET) / 2);
   const termination = decodeRecords(builder, bytes);
   if (termination === 'unknownEscape') return null;
+  const hasUsualHeader = isAllZero(bytes.subarray(0, RECORD_COUNT_OFFSET));
   if (termination === 'endOfData') {
-    const hasHeader =
-      isAllZero(bytes.subarray(0, RECORD_COUNT_OFFSET)) &&
-      readUint32At(bytes, RECORD_COUNT_OFFSET) > 0;
-    return hasHeader ? builder.build({ isDamaged: true }) : null;
+    const declaresRecords = hasUsualHeader && readUint32At(bytes, RECORD_COUNT_OFFSET) > 0;
+    return declaresRecords ? builder.build({ isDamaged: true }) : null;
   }
-  return builder.build({ isDamaged: false, threads: readSlots(bytes, termination) });
+  const result = builder.build({ isDamaged: false, threads: readSlots(bytes, termination) });
+  if (hasUsualHeader) return result;
+  // Random data also reaches an end record, so only the stitches can vouch for this file.
+  const range = { startOffset: RECORD_OFFSET, endOffset: termination.endOffset };
+  const plausible = keepIfPlausible(result, bytes, range);
+  return plausible && hasPlausibleStitchLengths(plausible.pattern) ? plausible : null;
 }
 
 /** Slots of `00 R G B` follow the end record and two zero bytes. */

@@ -1,7 +1,6 @@
 import { createThread, type PatternThread } from '@tambour/pattern';
 
 import { ByteCursor } from '../byteCursor';
-import { keepIfStitchesAreShort } from '../plausibility';
 import type { ReaderResult } from '../readerResult';
 import { decodeHex } from '../threadEntries';
 import { DST_HEADER_LENGTH, parseDstHeader } from './dstHeader';
@@ -54,8 +53,9 @@ export function readNew(bytes: Uint8Array): ReaderResult {
       return typeof operation === 'number' || operation === 'stop' ? 'colorChange' : operation;
     },
     isMarked: false,
+    isAlmostAnyByteLegal: true,
   };
-  return keepIfStitchesAreShort(readSignMagnitudeFile(bytes, NEW_HEADER_LENGTH, layout));
+  return readSignMagnitudeFile(bytes, NEW_HEADER_LENGTH, layout);
 }
 
 /** Also reads Z01. The header is a chain of sections, some of which give a needle's color. */
@@ -73,7 +73,8 @@ export function readZxy(bytes: Uint8Array): ReaderResult {
       threads[needle - 1] ??= createThread(decodeHex(bytes.subarray(offset + 3)));
     }
   }
-  return readFixedLengthRecords(bytes, cursor.offset, 3, createZxyDecoder(bytes), { threads });
+  const layout = { startOffset: cursor.offset, recordLength: 3 };
+  return readFixedLengthRecords(bytes, layout, createZxyDecoder(bytes), { threads });
 }
 
 function createZxyDecoder(bytes: Uint8Array): RecordDecoder {
