@@ -2,9 +2,16 @@ import '@expo/metro-runtime';
 
 import { LoadSkiaWeb } from '@shopify/react-native-skia/lib/module/web';
 import canvasKitWasm from 'canvaskit-wasm/bin/full/canvaskit.wasm';
+import { registerRootComponent } from 'expo';
 import { Asset } from 'expo-asset';
+import { createElement } from 'react';
 
-// The Skia module reads the CanvasKit global when it is evaluated, so the app is imported afterwards.
-void LoadSkiaWeb({ locateFile: () => Asset.fromModule(canvasKitWasm).uri })
-  .then(() => import('./startPreview'))
-  .then(({ startPreview }) => startPreview());
+async function startPreview(): Promise<void> {
+  await LoadSkiaWeb({ locateFile: () => Asset.fromModule(canvasKitWasm).uri });
+  // The Skia module reads the CanvasKit global when it is evaluated, so the app is imported afterwards.
+  const { App, createPreviewServices } = await import('./previewModules');
+  const services = await createPreviewServices();
+  registerRootComponent(() => createElement(App, { services }));
+}
+
+void startPreview();

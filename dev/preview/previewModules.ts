@@ -1,0 +1,2 @@
+export { App } from '../../apps/mobile/src/App';
+export { createPreviewServices } from './createPreviewServices';
