@@ -14,7 +14,7 @@ export interface MachinePaletteEntry {
 }
 
 /** PEC indexes that are machine steps rather than threads. */
-export const PEC_MACHINE_FUNCTIONS: Readonly<Partial<Record<number, MachineFunction>>> = {
+const PEC_MACHINE_FUNCTIONS: Readonly<Partial<Record<number, MachineFunction>>> = {
   62: 'appliqueMaterial',
   63: 'appliquePosition',
   64: 'appliqueTackDown',

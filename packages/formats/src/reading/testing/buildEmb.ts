@@ -36,7 +36,7 @@ function encodeValue(value: number | string | Uint8Array): Uint8Array {
   return joinBytes(encodeInteger(type, 4), encodeInteger(bytes.length, 4), bytes);
 }
 
-export function buildThreadRecord(stitchCount: number, chart: string, rgb: string): Uint8Array {
+function buildThreadRecord(stitchCount: number, chart: string, rgb: string): Uint8Array {
   return buildHeader(796, {
     8: encodeInteger(stitchCount, 4),
     20: encodeLatin1('Navy'),

@@ -7,7 +7,7 @@ interface Mutation {
   kind: 'overwrite' | 'insert' | 'delete' | 'truncate';
   position: number;
   isInHeader: boolean;
-  values: number[];
+  values: readonly number[];
 }
 
 const fractionArbitrary = fc.noBias(fc.nat(2 ** 24 - 1)).map((value) => value / 2 ** 24);

@@ -19,7 +19,7 @@ export function readPattern(bytes: Uint8Array, extension: string): StitchPattern
   return result.pattern;
 }
 
-export function listCommands({ x, y, kinds }: StitchPattern): CommandLiteral[] {
+function listCommands({ x, y, kinds }: StitchPattern): CommandLiteral[] {
   return Array.from(kinds, (kind, index): CommandLiteral => {
     if (kind === CommandKind.trim) return 'trim';
     if (kind === CommandKind.colorChange) return 'colorChange';
