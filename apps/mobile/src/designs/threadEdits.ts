@@ -39,3 +39,10 @@ export function clearOverrides(threads: readonly DesignThread[]): DesignThread[]
   const threadIndexes = threads.map(({ index }) => index);
   return setOverride(threads, threadIndexes, null);
 }
+
+export function areThreadsEqual(
+  left: readonly DesignThread[],
+  right: readonly DesignThread[],
+): boolean {
+  return JSON.stringify(left) === JSON.stringify(right);
+}

@@ -18,6 +18,8 @@ import { LibraryPage } from '../pages/library/LibraryPage';
 import { MachinePage } from '../pages/machine/MachinePage';
 import { MatchColorsPage } from '../pages/matchColors/MatchColorsPage';
 import { OwnedHoopsPage } from '../pages/ownedHoops/OwnedHoopsPage';
+import { OwnedChartPage } from '../pages/ownedThreads/OwnedChartPage';
+import { OwnedChartPickerPage } from '../pages/ownedThreads/OwnedChartPickerPage';
 import { OwnedThreadsPage } from '../pages/ownedThreads/OwnedThreadsPage';
 import { RecolorPage } from '../pages/recolor/RecolorPage';
 import { SettingsPage } from '../pages/settings/SettingsPage';
@@ -74,6 +76,8 @@ export function AppNavigator(): ReactElement {
         <Stack.Screen name="OwnedHoops" component={OwnedHoopsPage} />
         <Stack.Screen name="CustomHoop" component={CustomHoopPage} />
         <Stack.Screen name="OwnedThreads" component={OwnedThreadsPage} />
+        <Stack.Screen name="OwnedChartPicker" component={OwnedChartPickerPage} />
+        <Stack.Screen name="OwnedChart" component={OwnedChartPage} />
         <Stack.Screen name="About" component={AboutPage} />
       </Stack.Navigator>
     </NavigationContainer>

@@ -20,6 +20,8 @@ export type RouteParameters = {
   OwnedHoops: undefined;
   CustomHoop: { hoopId: string } | undefined;
   OwnedThreads: undefined;
+  OwnedChartPicker: undefined;
+  OwnedChart: { chartId: string };
   About: undefined;
 };
 

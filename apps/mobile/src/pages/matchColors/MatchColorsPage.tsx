@@ -1,7 +1,64 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 
+import { Button } from '../../components/Button';
+import { CardSectionList } from '../../components/CardSectionList';
+import { DiscardChangesGuard } from '../../components/DiscardChangesGuard';
 import { Screen } from '../../components/screen/Screen';
+import { SectionNote } from '../../components/Section';
+import { spacing } from '../../theme/metrics';
+import { AssumedColorsBanner } from './AssumedColorsBanner';
+import { MatchActions } from './MatchActions';
+import { MatchIntroduction } from './MatchIntroduction';
+import { MatchRow } from './MatchRow';
+import { MatchSourcePicker } from './MatchSourcePicker';
+import { useMatchDraft } from './useMatchDraft';
+import { useMatchLists } from './useMatchLists';
 
 export function MatchColorsPage(): ReactElement {
-  return <Screen title="Match Colors">{null}</Screen>;
+  const lists = useMatchLists();
+  const draft = useMatchDraft(lists);
+  const [expandedIndex, setExpandedIndex] = useState<number | null>(null);
+  const { threads } = draft;
+  const hasLists = lists.length > 0;
+  const hasMatches = threads.some(({ match }) => match !== null);
+
+  return (
+    <Screen title="Match Colors" footer={<MatchActions draft={draft} hasLists={hasLists} />}>
+      <CardSectionList
+        sections={hasLists || hasMatches ? [{ key: 'threads', data: threads }] : []}
+        getItemKey={(thread) => String(thread.index)}
+        header={
+          <>
+            <MatchSourcePicker />
+            <AssumedColorsBanner threads={threads} />
+          </>
+        }
+        emptyState={<MatchIntroduction threads={threads} />}
+        renderRow={(thread) => (
+          <MatchRow
+            thread={thread}
+            lists={lists}
+            isExpanded={thread.index === expandedIndex}
+            onToggle={() => setExpandedIndex(thread.index === expandedIndex ? null : thread.index)}
+            onSelectMatch={(match) => draft.selectMatch(thread.index, match)}
+          />
+        )}
+        footer={
+          <View style={styles.footer}>
+            {hasMatches && <SectionNote text="Lower ΔE is closer. Check against the spool." />}
+            {draft.hasSavedMatches && (
+              <Button label="Clear saved matches" variant="plain" onPress={draft.removeMatches} />
+            )}
+          </View>
+        }
+      />
+      <DiscardChangesGuard
+        hasUnsavedChanges={draft.hasUnsavedChanges}
+        description="These matches haven't been saved."
+      />
+    </Screen>
+  );
 }
+
+const styles = StyleSheet.create({ footer: { gap: spacing.sm } });

@@ -1,0 +1,45 @@
+import type { ChartThread } from '@tambour/threads';
+import SearchX from 'lucide-react-native/icons/search-x';
+import type { ReactElement } from 'react';
+
+import { formatChartName, formatChartThreadName } from '../designs/chartText';
+import { EmptyState } from './EmptyState';
+import { ListRow } from './ListRow';
+import { ThreadSwatch } from './ThreadSwatch';
+
+interface ChartThreadRowProps {
+  thread: ChartThread;
+  kind: 'radio' | 'checkbox';
+  isChecked: boolean;
+  onPress: () => void;
+  /** Replaces the chart's name as the second line. Null leaves the line out. */
+  subtitle?: string | null;
+}
+
+/** A selectable thread of a chart. */
+export function ChartThreadRow({
+  thread,
+  subtitle = formatChartName(thread),
+  ...rowProps
+}: ChartThreadRowProps): ReactElement {
+  const title = formatChartThreadName(thread);
+  return (
+    <ListRow
+      title={title}
+      subtitle={subtitle ?? undefined}
+      leading={<ThreadSwatch hex={thread.hex} />}
+      accessibilityLabel={`${title}, ${subtitle ?? formatChartName(thread)}`}
+      {...rowProps}
+    />
+  );
+}
+
+export function NoThreadsFound(): ReactElement {
+  return (
+    <EmptyState
+      icon={SearchX}
+      title="No threads found"
+      description="Try the number on the spool, or a color name such as “navy”."
+    />
+  );
+}

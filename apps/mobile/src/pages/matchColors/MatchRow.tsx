@@ -1,0 +1,137 @@
+import { isWeakMatch, type ThreadList } from '@tambour/threads';
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import ChevronUp from 'lucide-react-native/icons/chevron-up';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { Icon } from '../../components/Icon';
+import { Tag } from '../../components/Tag';
+import { Text } from '../../components/Text';
+import { ThreadSwatch } from '../../components/ThreadSwatch';
+import { Touchable } from '../../components/Touchable';
+import { formatChartName, formatDeltaE } from '../../designs/chartText';
+import {
+  formatThreadName,
+  getSpoolThread,
+  getThreadHex,
+  hasAssumedColor,
+} from '../../designs/threadDisplay';
+import { isMachineFunction } from '../../designs/threadEdits';
+import { createThemedStyles } from '../../theme/createThemedStyles';
+import { spacing } from '../../theme/metrics';
+import type { DesignThread, ThreadMatch } from '../../types/design';
+import { CandidateList } from './CandidateList';
+
+interface MatchRowProps {
+  thread: DesignThread;
+  lists: readonly ThreadList[];
+  isExpanded: boolean;
+  onToggle: () => void;
+  onSelectMatch: (match: ThreadMatch) => void;
+}
+
+/** A thread beside its match. It expands to the nearest candidates in `lists`. */
+export function MatchRow(props: MatchRowProps): ReactElement {
+  const { thread, lists, isExpanded } = props;
+  const styles = useStyles();
+  const { index, match } = thread;
+  const title = formatThreadName(getSpoolThread(thread));
+  const subtitle = describeMatch(thread);
+  const warnings = listWarnings(thread);
+  const accessibilityLabel = [`Step ${index + 1}`, title, subtitle, ...warnings].join(', ');
+
+  const summary = (
+    <>
+      <Text variant="caption" color="textMuted" isTabular isCentered style={styles.index}>
+        {index + 1}
+      </Text>
+      <View style={styles.swatches}>
+        <ThreadSwatch hex={getThreadHex(thread)} />
+        {match && <ThreadSwatch hex={match.thread.hex} />}
+        {!match && !isMachineFunction(thread) && <View style={styles.emptySwatch} />}
+      </View>
+      <View style={styles.text}>
+        <View style={styles.titleLine}>
+          <Text variant="bodyStrong" style={styles.title}>
+            {title}
+          </Text>
+          {warnings.map((warning) => (
+            <Tag key={warning} label={warning} tone="warning" />
+          ))}
+        </View>
+        <Text variant="caption" color="textMuted">
+          {subtitle}
+        </Text>
+      </View>
+    </>
+  );
+
+  if (isMachineFunction(thread) || lists.length === 0) {
+    return (
+      <View accessible aria-label={accessibilityLabel} style={styles.row}>
+        {summary}
+      </View>
+    );
+  }
+  return (
+    <>
+      <Touchable
+        aria-label={accessibilityLabel}
+        aria-expanded={isExpanded}
+        accessibilityHint="Shows the closest threads"
+        onPress={() => props.onToggle()}
+        style={styles.row}
+        pressedStyle={styles.pressed}
+      >
+        {summary}
+        <Icon icon={isExpanded ? ChevronUp : ChevronDown} color="textMuted" size={20} />
+      </Touchable>
+      {isExpanded && <CandidateList thread={thread} lists={lists} onSelect={props.onSelectMatch} />}
+    </>
+  );
+}
+
+function describeMatch(thread: DesignThread): string {
+  const { match } = thread;
+  if (isMachineFunction(thread)) return 'Machine step, not a thread';
+  if (match === null) return 'Not matched yet';
+  return `${formatChartName(match.thread)} · ${formatDeltaE(match.deltaE)}`;
+}
+
+function listWarnings(thread: DesignThread): string[] {
+  if (thread.match === null) return [];
+  return [
+    ...(hasAssumedColor(thread) ? ['Assumed color'] : []),
+    ...(isWeakMatch(thread.match.deltaE) ? ['Weak match'] : []),
+  ];
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  row: {
+    minHeight: 60,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    padding: spacing.sm,
+    paddingRight: spacing.md,
+  },
+  pressed: { backgroundColor: colors.surfacePressed },
+  index: { minWidth: 24 },
+  swatches: { width: 62, flexDirection: 'row', gap: 2 },
+  emptySwatch: {
+    width: 28,
+    borderRadius: 6,
+    borderWidth: 1,
+    borderStyle: 'dashed',
+    borderColor: colors.controlBorder,
+  },
+  text: { flex: 1 },
+  titleLine: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: spacing.sm,
+    rowGap: 2,
+  },
+  title: { flexShrink: 1 },
+}));
