@@ -126,6 +126,12 @@ describe('renderBoundsPng', () => {
   });
 });
 
+test('renderBoundsJpeg encodes a JPEG with a white background', async () => {
+  const { jpegBytes } = await createTestRenderer().renderBoundsJpeg({ source });
+  expect([...jpegBytes.subarray(0, 2)]).toEqual([0xff, 0xd8]);
+  expect(Math.min(...readPixel(decodePng(jpegBytes), 0, 0))).toBeGreaterThan(250);
+});
+
 test.each(FABRIC_PRESETS)(
   'the $name swatch keeps the mean color of its hex value',
   async ({ hex }) => {

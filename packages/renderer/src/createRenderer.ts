@@ -1,4 +1,4 @@
-import type { SkSurface } from '@shopify/react-native-skia';
+import { ImageFormat, type SkSurface } from '@shopify/react-native-skia';
 import type { SizeMm } from '@tambour/pattern';
 
 import {
@@ -26,12 +26,18 @@ export interface BoundsPng extends SizeMm {
   pngBytes: Uint8Array;
 }
 
+export interface BoundsJpeg extends SizeMm {
+  jpegBytes: Uint8Array;
+}
+
 /** Each promise rejects with an error named `AbortError` when its `signal` aborts. */
 export interface Renderer {
   /** A square image of the design, centered with a margin. */
   renderPng(request: PngRequest): Promise<Uint8Array>;
   /** A transparent image at the highest resolution, centered on the stitch bounds. */
   renderBoundsPng(request: { source: RenderSource; signal?: AbortSignal }): Promise<BoundsPng>;
+  /** The same image on white, for print: a PDF embeds a JPEG without decoding it. */
+  renderBoundsJpeg(request: { source: RenderSource; signal?: AbortSignal }): Promise<BoundsJpeg>;
   /** A square swatch, enlarged enough to show the weave. */
   renderFabricPng(request: { fabricHex: string; sizePx: number }): Promise<Uint8Array>;
   /** The cached images behind an interactive canvas. The caller disposes the scene. */
@@ -48,6 +54,22 @@ function createSquareRegion(surface: SkSurface, sizePx: number, sideMm: number) 
 /** `createSurface` is called by the first job, and its square surface serves every later one. */
 export function createRenderer(createSurface: () => SkSurface): Renderer {
   const queue = new RenderQueue(createSurface);
+
+  function renderBounds(
+    { source, signal }: { source: RenderSource; signal?: AbortSignal },
+    format: ImageFormat,
+  ) {
+    return queue.enqueue(
+      function* (surface) {
+        const region = createDesignRegion(getSourceSizeMm(source), surface.width());
+        const { width: widthMm, height: heightMm } = getRegionRectMm(region);
+        const bytes = yield* renderRegionPng(surface, region, source, null, format);
+        return { bytes, widthMm, heightMm };
+      },
+      { priority: 'interactive', signal },
+    );
+  }
+
   return {
     renderPng: ({ source, fabricHex, sizePx, ...options }) =>
       queue.enqueue((surface) => {
@@ -56,16 +78,15 @@ export function createRenderer(createSurface: () => SkSurface): Renderer {
         return renderRegionPng(surface, region, source, fabricHex);
       }, options),
 
-    renderBoundsPng: ({ source, signal }) =>
-      queue.enqueue(
-        function* (surface) {
-          const region = createDesignRegion(getSourceSizeMm(source), surface.width());
-          const { width: widthMm, height: heightMm } = getRegionRectMm(region);
-          const pngBytes = yield* renderRegionPng(surface, region, source, null);
-          return { pngBytes, widthMm, heightMm };
-        },
-        { priority: 'interactive', signal },
-      ),
+    renderBoundsPng: async (request) => {
+      const { bytes, ...size } = await renderBounds(request, ImageFormat.PNG);
+      return { pngBytes: bytes, ...size };
+    },
+
+    renderBoundsJpeg: async (request) => {
+      const { bytes, ...size } = await renderBounds(request, ImageFormat.JPEG);
+      return { jpegBytes: bytes, ...size };
+    },
 
     renderFabricPng: ({ fabricHex, sizePx }) =>
       queue.enqueue(

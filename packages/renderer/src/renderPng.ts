@@ -11,6 +11,8 @@ import { FABRIC_SOURCE } from './shaders/fabricSource';
 import { StitchMesh } from './stitchMesh';
 import { beginRegion, drawRegionImage, readRegion, type RegionImage } from './surface';
 
+const JPEG_QUALITY = 90;
+
 function drawFabric(canvas: SkCanvas, fabricHex: string, pixelsPerMm: number): void {
   const { fabricColor, isTwill } = getFabricUniforms(fabricHex);
   drawWithShader(FABRIC_SOURCE, [...fabricColor, pixelsPerMm, isTwill], (paint) =>
@@ -33,17 +35,19 @@ function* renderDesign(
   }
 }
 
-/** Encodes the fabric, the drop shadow and the design. A null layer is left out. */
+/** Encodes the fabric, the drop shadow and the design. A null layer is left out; a JPEG lies on white. */
 export function* renderRegionPng(
   surface: SkSurface,
   region: Region,
   source: RenderSource | null,
   fabricHex: string | null,
+  format: ImageFormat = ImageFormat.PNG,
 ): RenderSteps<Uint8Array> {
   const design = source && (yield* renderDesign(surface, source, region));
   let result: RegionImage | undefined;
   try {
     const canvas = beginRegion(surface, region);
+    if (format === ImageFormat.JPEG) canvas.clear(Skia.Color('white'));
     if (fabricHex !== null) drawFabric(canvas, fabricHex, region.pixelsPerMm);
     if (design !== null) {
       drawDropShadow(canvas, design);
@@ -51,7 +55,7 @@ export function* renderRegionPng(
     }
     result = readRegion(surface, region);
     yield;
-    return result.image.encodeToBytes(ImageFormat.PNG);
+    return result.image.encodeToBytes(format, format === ImageFormat.JPEG ? JPEG_QUALITY : 100);
   } finally {
     design?.image.dispose();
     result?.image.dispose();
