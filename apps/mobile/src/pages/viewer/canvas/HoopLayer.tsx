@@ -18,7 +18,7 @@ interface HoopLayerProps {
 }
 
 const LINE_WIDTH_PT = 2.5;
-const HALO_WIDTH_PT = 4.5;
+const HALO_WIDTH_PT = 4;
 const CORNER_RADIUS_PT = 3;
 const TICK_HALF_LENGTH_PT = 7;
 

@@ -9,6 +9,7 @@ import {
 import { useEffect, useRef, useState } from 'react';
 
 import type { Playback } from '../player/playbackStore';
+import { runAfterCanvasUpdate } from './runAfterCanvasUpdate';
 
 export interface SceneInput {
   renderer: Renderer;
@@ -19,9 +20,8 @@ export interface SceneInput {
   playback: Playback | null;
 }
 
-/** The canvas may draw a replaced frame until the next screen refresh. */
 function releaseFramesBefore(scene: Scene, revision: number): void {
-  requestAnimationFrame(() => scene.releaseFramesBefore(revision));
+  runAfterCanvasUpdate(() => scene.releaseFramesBefore(revision));
 }
 
 /**

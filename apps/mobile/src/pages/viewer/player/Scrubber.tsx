@@ -72,7 +72,7 @@ export function Scrubber({ playback, threads }: ScrubberProps): ReactElement {
         onLayout={({ nativeEvent }) => setTrackWidth(nativeEvent.layout.width)}
         style={styles.scrubber}
       >
-        <ScrubberTrack blocks={pattern.blocks} threads={threads} />
+        <ScrubberTrack pattern={pattern} threads={threads} />
         <ScrubberThumb playback={playback} trackWidth={trackWidth} />
       </View>
     </GestureDetector>

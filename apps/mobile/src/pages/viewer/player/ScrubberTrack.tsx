@@ -1,4 +1,4 @@
-import type { ColorBlock } from '@tambour/pattern';
+import type { StitchPattern } from '@tambour/pattern';
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -7,17 +7,19 @@ import { createThemedStyles } from '../../../theme/createThemedStyles';
 import type { DesignThread } from '../../../types/design';
 
 interface ScrubberTrackProps {
-  blocks: readonly ColorBlock[];
+  pattern: StitchPattern;
   threads: readonly DesignThread[];
 }
 
 const TRACK_HEIGHT = 16;
 /** With more blocks than this, gaps would hide the colors, so the segments touch. */
 const MAX_SEPARATED_BLOCK_COUNT = 24;
+/** An outline would cover the color of a segment narrower than this share of the track. */
+const MIN_OUTLINED_FRACTION = 0.02;
 
 /** One segment per color block, as wide as its share of the stitches. */
 export const ScrubberTrack = memo(function ScrubberTrack({
-  blocks,
+  pattern: { blocks, stitchCount },
   threads,
 }: ScrubberTrackProps): ReactElement {
   const styles = useStyles();
@@ -29,7 +31,10 @@ export const ScrubberTrack = memo(function ScrubberTrack({
           <View
             style={[
               styles.segment,
-              isSeparated && [styles.outline, styles.separatedSegment],
+              isSeparated && styles.separatedSegment,
+              isSeparated &&
+                block.stitchCount / stitchCount >= MIN_OUTLINED_FRACTION &&
+                styles.outline,
               { backgroundColor: getThreadHex(threads[index]) },
             ]}
           />

@@ -79,6 +79,7 @@ const useStyles = createThemedStyles((colors) => ({
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'space-between',
+    marginTop: spacing.xs,
     marginRight: -spacing.md,
   },
   speedChip: { width: MIN_TOUCH_SIZE + spacing.xs, paddingHorizontal: 0 },
