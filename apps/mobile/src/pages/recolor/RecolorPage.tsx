@@ -1,7 +1,76 @@
-import type { ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 
+import { Button } from '../../components/Button';
+import { DiscardChangesGuard } from '../../components/DiscardChangesGuard';
 import { Screen } from '../../components/screen/Screen';
+import { areThreadsEqual, isMachineFunction } from '../../designs/threadEdits';
+import { useOpenDesign } from '../../designs/useOpenDesign';
+import { useSaveThreadsWithUndo } from '../../designs/useSaveThreadsWithUndo';
+import { useGoBack } from '../../navigation/useGoBack';
+import { spacing } from '../../theme/metrics';
+import type { PageProps } from '../../types/routes';
+import { StepEditor } from './StepEditor';
 
-export function RecolorPage(): ReactElement {
-  return <Screen title="Change color">{null}</Screen>;
+/** Edits the colors of any number of steps, one at a time, and saves them together. */
+export function RecolorPage({ route }: PageProps<'Recolor'>): ReactElement {
+  const goBack = useGoBack();
+  const { threads: savedThreads } = useOpenDesign();
+  const saveThreadsWithUndo = useSaveThreadsWithUndo();
+  const [threads, setThreads] = useState(savedThreads);
+  const [threadIndex, setThreadIndex] = useState(route.params.threadIndex);
+  const [isSaved, setIsSaved] = useState(false);
+  const hasUnsavedChanges = !areThreadsEqual(threads, savedThreads);
+
+  // The page closes after the render in which DiscardChangesGuard stops blocking.
+  useEffect(() => {
+    if (isSaved) goBack();
+  }, [isSaved, goBack]);
+
+  const editableIndexes = threads
+    .filter((thread) => !isMachineFunction(thread))
+    .map(({ index }) => index);
+  const previousIndex = editableIndexes.filter((index) => index < threadIndex).at(-1);
+  const nextIndex = editableIndexes.find((index) => index > threadIndex);
+
+  return (
+    <Screen
+      title="Change color"
+      footer={
+        <View style={styles.actions}>
+          {nextIndex !== undefined && (
+            <Button
+              label="Next step"
+              variant="secondary"
+              onPress={() => setThreadIndex(nextIndex)}
+              style={styles.action}
+            />
+          )}
+          <Button
+            label="Save colors"
+            isDisabled={!hasUnsavedChanges}
+            onPress={() => setIsSaved(saveThreadsWithUndo(threads, 'Colors saved.'))}
+            style={styles.action}
+          />
+        </View>
+      }
+    >
+      <StepEditor
+        key={threadIndex}
+        threads={threads}
+        threadIndex={threadIndex}
+        onChange={setThreads}
+        onPreviousStep={previousIndex === undefined ? null : () => setThreadIndex(previousIndex)}
+      />
+      <DiscardChangesGuard
+        hasUnsavedChanges={hasUnsavedChanges}
+        description="These colors haven't been saved."
+      />
+    </Screen>
+  );
 }
+
+const styles = StyleSheet.create({
+  actions: { flexDirection: 'row', gap: spacing.sm },
+  action: { flex: 1 },
+});
