@@ -15,9 +15,15 @@ interface HexColorFieldProps {
   hex: string | null;
   /** Called with `#RRGGBB` whenever the typed text is a valid color. */
   onChange(hex: string): void;
+  onFocusChange?(isFocused: boolean): void;
 }
 
-export function HexColorField({ label, hex, onChange }: HexColorFieldProps): ReactElement {
+export function HexColorField({
+  label,
+  hex,
+  onChange,
+  onFocusChange,
+}: HexColorFieldProps): ReactElement {
   const styles = useStyles();
   const [text, setText] = useState(hex ?? '');
   const [isEditing, setIsEditing] = useState(false);
@@ -43,7 +49,11 @@ export function HexColorField({ label, hex, onChange }: HexColorFieldProps): Rea
       label={label}
       value={text}
       onChangeText={changeText}
-      onBlur={() => setIsEditing(false)}
+      onFocus={() => onFocusChange?.(true)}
+      onBlur={() => {
+        setIsEditing(false);
+        onFocusChange?.(false);
+      }}
       errorMessage={typedHex === null && !isIncomplete ? INVALID_HEX_MESSAGE : null}
       placeholder="#RRGGBB"
       autoCapitalize="characters"

@@ -1,7 +1,19 @@
 import type { ReactElement } from 'react';
 
-import { Screen } from '../../components/screen/Screen';
+import { FabricPicker } from '../../components/fabric/FabricPicker';
+import { Sheet } from '../../components/Sheet';
+import { useLibraryStore } from '../../contexts/StoreContext';
+import { useOpenDesign } from '../../designs/useOpenDesign';
 
 export function FabricSheetPage(): ReactElement {
-  return <Screen title="Fabric">{null}</Screen>;
+  const { design } = useOpenDesign();
+  const updateDesign = useLibraryStore((state) => state.updateDesign);
+  return (
+    <Sheet title="Fabric">
+      <FabricPicker
+        fabricHex={design.fabricHex}
+        onChange={(fabricHex) => updateDesign(design.id, { fabricHex })}
+      />
+    </Sheet>
+  );
 }

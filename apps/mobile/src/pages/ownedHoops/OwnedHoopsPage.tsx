@@ -1,7 +1,65 @@
+import { listHoops } from '@tambour/hoops';
+import Plus from 'lucide-react-native/icons/plus';
 import type { ReactElement } from 'react';
 
+import { Button } from '../../components/Button';
+import { groupHoopsByBrand } from '../../components/hoops/groupHoopsByBrand';
+import { HoopRow } from '../../components/hoops/HoopRow';
+import { PageIntroduction } from '../../components/PageIntroduction';
 import { Screen } from '../../components/screen/Screen';
+import { ScrollContent } from '../../components/screen/ScrollContent';
+import { Section } from '../../components/Section';
+import { useHoopStore } from '../../contexts/StoreContext';
+import type { PageProps } from '../../types/routes';
 
-export function OwnedHoopsPage(): ReactElement {
-  return <Screen title="My hoops">{null}</Screen>;
+export function OwnedHoopsPage({ navigation }: PageProps<'OwnedHoops'>): ReactElement {
+  const customHoops = useHoopStore((state) => state.customHoops);
+  const ownedHoops = useHoopStore((state) => state.ownedHoops);
+  const setHoopOwned = useHoopStore((state) => state.setHoopOwned);
+
+  return (
+    <Screen
+      title="My hoops"
+      footer={
+        <Button
+          label="Add a custom hoop"
+          variant="secondary"
+          icon={Plus}
+          onPress={() => navigation.navigate('CustomHoop')}
+        />
+      }
+    >
+      <ScrollContent>
+        <PageIntroduction text="Check the hoops you own. They come first when you choose a hoop, and the Library can show just the designs that fit them." />
+        {customHoops.length > 0 && (
+          <Section title="Custom hoops">
+            {customHoops.map((hoop) => (
+              <HoopRow
+                key={hoop.id}
+                hoop={hoop}
+                kind="link"
+                onPress={() => navigation.navigate('CustomHoop', { hoopId: hoop.id })}
+              />
+            ))}
+          </Section>
+        )}
+        {groupHoopsByBrand(listHoops()).map(({ brand, hoops }) => (
+          <Section key={brand} title={brand}>
+            {hoops.map((hoop) => {
+              const isOwned = ownedHoops.some(({ id }) => id === hoop.id);
+              return (
+                <HoopRow
+                  key={hoop.id}
+                  hoop={hoop}
+                  kind="checkbox"
+                  isChecked={isOwned}
+                  onPress={() => setHoopOwned(hoop.id, !isOwned)}
+                />
+              );
+            })}
+          </Section>
+        ))}
+      </ScrollContent>
+    </Screen>
+  );
 }

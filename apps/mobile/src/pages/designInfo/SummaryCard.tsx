@@ -1,0 +1,94 @@
+import { getFormat } from '@tambour/formats';
+import {
+  estimateSewing,
+  formatCount,
+  formatDuration,
+  formatSize,
+  formatThreadLength,
+} from '@tambour/pattern';
+import { useMemo, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Card } from '../../components/Card';
+import { DesignThumbnail } from '../../components/DesignThumbnail';
+import { Text } from '../../components/Text';
+import { useSettings } from '../../contexts/StoreContext';
+import { useOpenDesign } from '../../designs/useOpenDesign';
+import { spacing } from '../../theme/metrics';
+import { formatByteSize } from './formatByteSize';
+
+const THUMBNAIL_SIZE = 72;
+
+/** The size, counts and estimates. A preview-only design shows only what its file declares. */
+export function SummaryCard(): ReactElement {
+  const { units } = useSettings();
+  const { design, pattern, threads } = useOpenDesign();
+  const estimate = useMemo(() => pattern && estimateSewing(pattern), [pattern]);
+  const areColorChangesKnown = pattern !== null || !threads[0].source.isAssumed;
+
+  return (
+    <Card>
+      <View style={styles.header}>
+        <DesignThumbnail design={design} size={THUMBNAIL_SIZE} />
+        <View style={styles.headerText}>
+          <Text variant="title">{formatSize(design.size, units)}</Text>
+          <Text variant="caption" color="textMuted">
+            {getFormat(design.formatId).label} · {formatByteSize(design.byteSize)}
+          </Text>
+        </View>
+      </View>
+      <View style={styles.figures}>
+        <Figure
+          label={pattern ? 'Stitches' : 'Stitches (includes jumps)'}
+          value={formatCount(design.stitchCount)}
+        />
+        {pattern && <Figure label="Jumps" value={formatCount(design.jumpCount)} />}
+        {pattern && <Figure label="Trims" value={formatCount(design.trimCount)} />}
+        {areColorChangesKnown && (
+          <Figure label="Color changes" value={formatCount(design.colorChangeCount)} />
+        )}
+      </View>
+      {estimate && (
+        <View style={styles.figures}>
+          <Figure label="Sewing time" value={formatDuration(estimate.durationMinutes)} />
+          <Figure label="Top thread" value={formatThreadLength(estimate.topThreadMeters, units)} />
+          <Figure
+            label="Bobbin thread"
+            value={formatThreadLength(estimate.bobbinThreadMeters, units)}
+          />
+        </View>
+      )}
+    </Card>
+  );
+}
+
+function Figure({ label, value }: { label: string; value: string }): ReactElement {
+  return (
+    <View accessible aria-label={`${label}: ${value}`} style={styles.figure}>
+      <Text variant="figure">{value}</Text>
+      <Text variant="caption" color="textMuted">
+        {label}
+      </Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    padding: spacing.md,
+    paddingLeft: spacing.lg,
+  },
+  headerText: { flex: 1 },
+  figures: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    gap: spacing.md,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.md,
+  },
+  figure: { maxWidth: '100%' },
+});
