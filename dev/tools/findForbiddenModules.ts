@@ -1,0 +1,11 @@
+import path from 'node:path';
+
+const FORBIDDEN_PACKAGE_PATTERN = /(^|\/)node_modules\/(sql\.js|react-native-web)\//;
+
+/** Filters a source map's `sources`, which Metro writes relative to the repository root. */
+export function findForbiddenModules(sources: readonly string[]): string[] {
+  return sources.filter((source) => {
+    const modulePath = path.posix.join('/', source.replaceAll('\\', '/'));
+    return modulePath.startsWith('/dev/') || FORBIDDEN_PACKAGE_PATTERN.test(modulePath);
+  });
+}
