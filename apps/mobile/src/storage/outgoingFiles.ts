@@ -1,5 +1,8 @@
 import type { FileStore, Services } from '../types/services';
 
+/** Embroidery formats have no registered type, and Android adds the extension of any other to a name. */
+export const DESIGN_MIME_TYPE = 'application/octet-stream';
+
 const OUTGOING_DIRECTORY = 'outgoing';
 /** 60 code points take at most 240 bytes of UTF-8, within the 255-byte limit on a file name. */
 const MAX_BASE_NAME_LENGTH = 60;

@@ -1,4 +1,5 @@
 import type { SkSurface } from '@shopify/react-native-skia';
+import type { PageSizePoints } from '@tambour/worksheet';
 import type { ComponentType } from 'react';
 
 export type SqlValue = string | number | null;
@@ -37,13 +38,8 @@ export interface IncomingFile {
 /** A directory outside the app, chosen by the user. */
 export interface OutputDirectory {
   listFileNames(): string[];
-  /** Replaces an existing file of exactly this name. */
+  /** Replaces an existing file of exactly this name. A failed write leaves no truncated file. */
   writeFile(fileName: string, bytes: Uint8Array): Promise<void>;
-}
-
-export interface PageSizePoints {
-  width: number;
-  height: number;
 }
 
 export interface Printer {
