@@ -22,7 +22,7 @@ export function parseSource(bytes: Uint8Array, fileName: string): ParsedSource {
       content: { kind: 'picture', imageBytes: preview.imageBytes },
       columns: createColumns(result),
       threads: createThreads(preview.threads, preview.threadStitchCounts),
-      fitOutline: createSizeOutline(preview),
+      fitOutline: createSourceOutline(result),
     };
   }
   const { pattern } = result;
@@ -33,8 +33,14 @@ export function parseSource(bytes: Uint8Array, fileName: string): ParsedSource {
       pattern.threads,
       pattern.blocks.map((block) => block.stitchCount),
     ),
-    fitOutline: createFitOutline(pattern),
+    fitOutline: createSourceOutline(result),
   };
+}
+
+export function createSourceOutline(result: DesignReadResult): FitOutline {
+  return result.outcome === 'previewOnly'
+    ? createSizeOutline(result.preview)
+    : createFitOutline(result.pattern);
 }
 
 function createColumns(result: DesignReadResult): Partial<DesignRow> {

@@ -1,32 +1,51 @@
+import { isZipArchive } from '@tambour/formats';
 import { createStore, type StoreApi } from 'zustand';
 
-import { describeImportError } from '../importing/describeImportError';
-import { prepareImportRequest, splitSidecars } from '../importing/prepareImportRequest';
-import { importDesign, type ImportRequest, type ImportResult } from '../storage/importDesign';
+import { describeImportError, UNREADABLE_SIDECAR_MESSAGE } from '../importing/describeImportError';
+import {
+  mergeSummaries,
+  type ImportProgress,
+  type ImportSummary,
+} from '../importing/importSummary';
+import {
+  pairSidecars,
+  readSidecarThreads,
+  type ImportCandidate,
+} from '../importing/pickedSidecars';
+import { readIncomingFile } from '../importing/readIncomingFile';
+import { createTaskQueue } from '../storage/createTaskQueue';
+import { listDesigns } from '../storage/designRepository';
+import { importDesign } from '../storage/importDesign';
 import type { Storage } from '../storage/openStorage';
 import type { IncomingFile } from '../types/services';
+import {
+  createArchiveSession,
+  type ArchiveSessionState,
+  type ImportTarget,
+} from './archiveSession';
 import type { LibraryState } from './libraryStore';
 import type { SettingsState } from './settingsStore';
 
-export interface ImportFailure {
-  fileName: string;
-  /** Text for the user. */
-  reason: string;
-}
-
-export interface ImportSummary {
-  results: ImportResult[];
-  failures: ImportFailure[];
-}
+/** Called when the import of an archive starts. Returns the function to call when it has ended. */
+export type ArchivePresenter = (session: StoreApi<ArchiveSessionState>) => () => void;
 
 export interface ImportState {
   /** Null when no import is running. */
-  progress: { completedCount: number; totalCount: number } | null;
-  /** The last import of several files in which some failed, until the user dismisses it. */
+  progress: ImportProgress | null;
+  /** The archive that is being imported. */
+  archiveSession: StoreApi<ArchiveSessionState> | null;
+  /** The imports in which some files failed, until the user dismisses them. */
   failedSummary: ImportSummary | null;
-  /** Never rejects: each refused or failed file is listed in the summary. */
-  importFiles(files: readonly IncomingFile[]): Promise<ImportSummary>;
-  setFailedSummary(failedSummary: ImportSummary | null): void;
+  /**
+   * Calls run one at a time, and an archive of several designs waits for its session's selection.
+   * Never rejects: each refused or failed file is listed in the summary.
+   */
+  importFiles(
+    files: readonly IncomingFile[],
+    presentArchive?: ArchivePresenter,
+  ): Promise<ImportSummary>;
+  addFailedSummary(summary: ImportSummary): void;
+  dismissFailedSummary(): void;
 }
 
 export function createImportStore(
@@ -34,34 +53,76 @@ export function createImportStore(
   libraryStore: StoreApi<LibraryState>,
   settingsStore: StoreApi<SettingsState>,
 ): StoreApi<ImportState> {
-  async function importRequest(request: ImportRequest): Promise<ImportResult> {
-    const result = await importDesign(storage, request, settingsStore.getState().settings);
-    libraryStore.getState().reloadDesign(result.designId);
-    return result;
+  const enqueueImport = createTaskQueue();
+  const target: ImportTarget = {
+    getSettings: () => settingsStore.getState().settings,
+    listDisplayNames: () => listDesigns(storage.database).map((design) => design.displayName),
+    importRequest: async (request) => {
+      const result = await importDesign(storage, request, target.getSettings());
+      libraryStore.getState().reloadDesign(result.designId);
+      return result;
+    },
+  };
+
+  /** An unreadable sidecar is reported, and does not block its design. */
+  async function importDesignFile(
+    { file, sidecarFiles }: ImportCandidate,
+    bytes: Uint8Array,
+  ): Promise<ImportSummary> {
+    const sidecarThreads = await readSidecarThreads(sidecarFiles);
+    const result = await target.importRequest({ fileName: file.name, bytes, sidecarThreads });
+    const failures = (sidecarThreads ? [] : sidecarFiles).map(({ name }) => ({
+      fileName: name,
+      reason: UNREADABLE_SIDECAR_MESSAGE,
+    }));
+    return { results: [result], failures };
   }
 
-  return createStore<ImportState>((set) => ({
-    progress: null,
-    failedSummary: null,
+  return createStore<ImportState>((set, get) => {
+    async function importCandidate(
+      candidate: ImportCandidate,
+      presentArchive?: ArchivePresenter,
+    ): Promise<ImportSummary> {
+      const bytes = await readIncomingFile(candidate.file);
+      if (!isZipArchive(bytes)) return importDesignFile(candidate, bytes);
 
-    importFiles: async (files) => {
-      const candidates = splitSidecars(files);
-      const summary: ImportSummary = { results: [], failures: [] };
-      for (const [completedCount, candidate] of candidates.entries()) {
-        set({ progress: { completedCount, totalCount: candidates.length } });
-        try {
-          summary.results.push(await importRequest(await prepareImportRequest(candidate)));
-        } catch (error) {
-          summary.failures.push({
-            fileName: candidate.file.name,
-            reason: describeImportError(error),
-          });
-        }
-      }
-      set({ progress: null });
-      return summary;
-    },
+      const session = createArchiveSession(candidate.file.name, bytes, target);
+      set({ archiveSession: session.store });
+      const dismissArchive = presentArchive?.(session.store);
+      return session.run().finally(() => {
+        dismissArchive?.();
+        set({ archiveSession: null });
+      });
+    }
 
-    setFailedSummary: (failedSummary) => set({ failedSummary }),
-  }));
+    return {
+      progress: null,
+      archiveSession: null,
+      failedSummary: null,
+
+      importFiles: (files, presentArchive) =>
+        enqueueImport(async () => {
+          const candidates = pairSidecars(files);
+          let summary: ImportSummary = { results: [], failures: [] };
+          for (const [completedCount, candidate] of candidates.entries()) {
+            set({ progress: { completedCount, totalCount: candidates.length } });
+            const candidateSummary = await importCandidate(candidate, presentArchive).catch(
+              (error: unknown) => ({
+                results: [],
+                failures: [{ fileName: candidate.file.name, reason: describeImportError(error) }],
+              }),
+            );
+            summary = mergeSummaries(summary, candidateSummary);
+          }
+          set({ progress: null });
+          return summary;
+        }),
+
+      addFailedSummary: (summary) => {
+        const { failedSummary } = get();
+        set({ failedSummary: failedSummary ? mergeSummaries(failedSummary, summary) : summary });
+      },
+      dismissFailedSummary: () => set({ failedSummary: null }),
+    };
+  });
 }

@@ -1,34 +1,48 @@
+import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { formatQuantity } from '@tambour/pattern';
 import type { ReactElement } from 'react';
 
-import { Card } from '../../components/Card';
+import type { ButtonProps } from '../../components/Button';
 import { Dialog } from '../../components/Dialog';
-import { ListRow } from '../../components/ListRow';
+import { ImportFailureList } from '../../components/ImportFailureList';
 import { useImportStore } from '../../contexts/StoreContext';
+import { countImportedDesigns } from '../../importing/importSummary';
+import { showViewer } from '../../navigation/showViewer';
 
+/** Waits while another page covers the Library: iOS cannot present a modal from a detached view. */
 export function ImportFailureDialog(): ReactElement | null {
+  const navigation = useNavigation();
+  const isFocused = useIsFocused();
   const summary = useImportStore((state) => state.failedSummary);
-  const setFailedSummary = useImportStore((state) => state.setFailedSummary);
-  if (summary === null) return null;
+  const closeDialog = useImportStore((state) => state.dismissFailedSummary);
+  if (summary === null || !isFocused) return null;
 
-  const { results, failures } = summary;
-  const closeDialog = (): void => setFailedSummary(null);
+  const { results, failures, wasInterrupted } = summary;
+  const designCount = countImportedDesigns(summary);
+  const sentences = [
+    wasInterrupted && 'Import stopped.',
+    designCount > 0 && `Added ${formatQuantity(designCount, 'design')} to your Library.`,
+  ];
+  const viewDesign = (): void => {
+    closeDialog();
+    showViewer(navigation, results[0].designId);
+  };
+  const actions: ButtonProps[] =
+    designCount === 1
+      ? [
+          { label: 'View design', onPress: viewDesign },
+          { label: 'OK', variant: 'plain', onPress: closeDialog },
+        ]
+      : [{ label: 'OK', onPress: closeDialog }];
+
   return (
     <Dialog
       title={`Couldn't open ${formatQuantity(failures.length, 'file')}`}
-      description={
-        results.length > 0
-          ? `Added ${formatQuantity(results.length, 'design')} to your Library.`
-          : undefined
-      }
+      description={sentences.filter(Boolean).join(' ') || undefined}
       onDismiss={closeDialog}
-      actions={[{ label: 'OK', onPress: closeDialog }]}
+      actions={actions}
     >
-      <Card>
-        {failures.map(({ fileName, reason }, index) => (
-          <ListRow key={index} title={fileName} subtitle={reason} isTitleStrong />
-        ))}
-      </Card>
+      <ImportFailureList failures={failures} />
     </Dialog>
   );
 }

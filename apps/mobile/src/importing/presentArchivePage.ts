@@ -1,0 +1,38 @@
+import { CommonActions, StackActions, type NavigationProp } from '@react-navigation/native';
+import type { StoreApi } from 'zustand';
+
+import type { ArchiveSessionState } from '../stores/archiveSession';
+import type { RouteParameters } from '../types/routes';
+
+/** A small archive with one design reaches the Viewer within this time, without the page. */
+const PROGRESS_DELAY_MS = 300;
+
+/** Shows the page for the selection, or for work that takes long. Returns the function that closes it. */
+export function presentArchivePage(
+  navigation: Pick<NavigationProp<RouteParameters>, 'dispatch'>,
+  session: StoreApi<ArchiveSessionState>,
+): () => void {
+  const timer = setTimeout(showPage, PROGRESS_DELAY_MS);
+  const unsubscribe = session.subscribe(({ phase }) => phase === 'selecting' && showPage());
+  let isShown = false;
+
+  function stopWaiting(): void {
+    clearTimeout(timer);
+    unsubscribe();
+  }
+
+  function showPage(): void {
+    stopWaiting();
+    isShown = true;
+    navigation.dispatch(StackActions.push('ArchiveImport'));
+  }
+
+  return () => {
+    stopWaiting();
+    if (!isShown) return;
+    navigation.dispatch((state) => {
+      const routes = state.routes.filter(({ name }) => name !== 'ArchiveImport');
+      return CommonActions.reset({ ...state, routes, index: routes.length - 1 });
+    });
+  };
+}

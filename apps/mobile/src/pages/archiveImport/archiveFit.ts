@@ -1,0 +1,53 @@
+import type { ArchiveFile } from '@tambour/formats';
+import { rotateFitOutline, type FitOutline, type Hoop } from '@tambour/hoops';
+import { useMemo } from 'react';
+
+import { useHoopStore, useSettingsStore } from '../../contexts/StoreContext';
+import { checkDesignFit } from '../../designs/designFit';
+import type { Tone } from '../../theme/colors';
+
+export interface FitLabel {
+  label: string;
+  tone: Tone;
+  /** True when the design fits as it is, or after a rotation. */
+  canFit: boolean;
+}
+
+/** My hoops and the default hoop, the smallest first. */
+export function useUserHoops(): Hoop[] {
+  const defaultHoopId = useSettingsStore((state) => state.settings.defaultHoopId);
+  const hoops = useHoopStore((state) => state.hoops);
+  const ownedHoops = useHoopStore((state) => state.ownedHoops);
+  return useMemo(() => {
+    const userHoopIds = [defaultHoopId, ...ownedHoops.map(({ id }) => id)];
+    return hoops
+      .filter(({ id }) => userHoopIds.includes(id))
+      .sort((left, right) => left.widthMm * left.heightMm - right.widthMm * right.heightMm);
+  }, [defaultHoopId, hoops, ownedHoops]);
+}
+
+/** Names the first of `hoops` that holds the design. Null when `hoops` is empty. */
+export function describeFit(
+  { outcome }: Pick<ArchiveFile, 'outcome'>,
+  outline: FitOutline,
+  hoops: readonly Hoop[],
+): FitLabel | null {
+  if (hoops.length === 0) return null;
+  const parseState = outcome === 'design' ? 'parsed' : outcome;
+  const listVerdicts = (checkedOutline: FitOutline): string[] =>
+    hoops.map((hoop) => checkDesignFit({ parseState }, checkedOutline, hoop).verdict);
+
+  const verdicts = listVerdicts(outline);
+  if (verdicts.includes('fits')) {
+    const hoop = hoops[verdicts.indexOf('fits')];
+    return { label: `Fits ${hoop.label}`, tone: 'success', canFit: true };
+  }
+  if (listVerdicts(rotateFitOutline(outline, 90)).includes('fits')) {
+    return { label: 'Fits if turned 90°', tone: 'warning', canFit: true };
+  }
+  if (verdicts.includes('unconfirmed')) {
+    return { label: "Fit can't be confirmed", tone: 'neutral', canFit: false };
+  }
+  const label = `Too big for your ${hoops.length === 1 ? 'hoop' : 'hoops'}`;
+  return { label, tone: 'error', canFit: false };
+}

@@ -1,0 +1,63 @@
+import type { ArchiveDesign, ArchiveFile, FormatId } from '@tambour/formats';
+import { useCallback, useMemo, useState } from 'react';
+
+import type { ArchiveSessionState } from '../../stores/archiveSession';
+import { describeFit, useUserHoops, type FitLabel } from './archiveFit';
+
+export interface DesignChoice {
+  design: ArchiveDesign;
+  /** The file of the chosen format. */
+  file: ArchiveFile;
+  fit: FitLabel | null;
+}
+
+interface DesignChoices {
+  choices: DesignChoice[];
+  selectedIds: ReadonlySet<number>;
+  selectOnly(choices: readonly DesignChoice[]): void;
+  toggleDesign(design: ArchiveDesign): void;
+  /** A design that lacks the format keeps its file. */
+  chooseFormat(designs: readonly ArchiveDesign[], formatId: FormatId): void;
+}
+
+/** Starts with every design selected, in its preferred format. */
+export function useDesignChoices({
+  designs,
+  getPreferredFile,
+  getFitOutline,
+}: ArchiveSessionState): DesignChoices {
+  const hoops = useUserHoops();
+  const [files, setFiles] = useState(() => designs.map(getPreferredFile));
+  const [selectedIds, setSelectedIds] = useState(() => new Set(designs.map(({ id }) => id)));
+
+  const choices = useMemo(
+    () =>
+      designs.map((design) => {
+        const file = files[design.id];
+        return { design, file, fit: describeFit(file, getFitOutline(file), hoops) };
+      }),
+    [designs, files, getFitOutline, hoops],
+  );
+
+  const toggleDesign = useCallback(({ id }: ArchiveDesign) => {
+    setSelectedIds((previousIds) => {
+      const ids = new Set(previousIds);
+      if (!ids.delete(id)) ids.add(id);
+      return ids;
+    });
+  }, []);
+
+  return {
+    choices,
+    selectedIds,
+    toggleDesign,
+    selectOnly: (selected) => setSelectedIds(new Set(selected.map(({ design }) => design.id))),
+    chooseFormat: (changedDesigns, formatId) => {
+      const nextFiles = [...files];
+      for (const { id, files: designFiles } of changedDesigns) {
+        nextFiles[id] = designFiles.find((file) => file.formatId === formatId) ?? files[id];
+      }
+      setFiles(nextFiles);
+    },
+  };
+}
