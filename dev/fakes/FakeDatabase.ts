@@ -35,12 +35,8 @@ export class FakeDatabase implements Database {
 
   /** The database file. An open transaction is rolled back, as after a crash. */
   exportBytes(): Uint8Array {
-    const [{ foreign_keys: foreignKeys }] = this.query<{ foreign_keys: number }>(
-      'PRAGMA foreign_keys',
-    );
-    // sql.js reopens the connection to export, which resets its pragmas.
-    const bytes = this.connection.export();
-    this.connection.exec(`PRAGMA foreign_keys = ${foreignKeys}`);
-    return bytes;
+    // SAVEPOINT begins a transaction when none is open, so ROLLBACK always has one to end.
+    this.connection.exec('SAVEPOINT export; ROLLBACK');
+    return this.connection.export();
   }
 }

@@ -8,9 +8,23 @@ let webAssemblyModules;
 
 /** jest-expo's environment plus CanvasKit and sql.js, which are compiled once per worker. */
 module.exports = class WebAssemblyEnvironment extends NativeEnvironment {
+  timers = [];
+
   async setup() {
     await super.setup();
     webAssemblyModules ??= Promise.all([initializeCanvasKit(), initializeSqlJs()]);
     [this.global.CanvasKit, this.global.SqlJs] = await webAssemblyModules;
+
+    this.global.setTimeout = (...parameters) => {
+      const timer = setTimeout(...parameters);
+      this.timers.push(timer);
+      return timer;
+    };
+  }
+
+  /** Message and Undo timers outlive a test; like the end of the app's process, teardown ends them. */
+  async teardown() {
+    this.timers.forEach(clearTimeout);
+    await super.teardown();
   }
 };

@@ -19,6 +19,9 @@ const TONE_ICONS = {
   error: TriangleAlert,
 };
 
+/** A faint outline separates the banner from a fabric of its own color. */
+const BORDER_ALPHA_HEX = '33';
+
 export interface BannerAction {
   label: string;
   onPress: () => void;
@@ -35,7 +38,15 @@ export function Banner({ tone, title, description, action }: BannerProps): React
   const { colors } = useTheme();
   const { foreground, background } = TONE_COLORS[tone];
   return (
-    <View style={[styles.banner, { backgroundColor: colors[background] }]}>
+    <View
+      style={[
+        styles.banner,
+        {
+          backgroundColor: colors[background],
+          borderColor: `${colors[foreground]}${BORDER_ALPHA_HEX}`,
+        },
+      ]}
+    >
       <Icon icon={TONE_ICONS[tone]} color={foreground} size={20} />
       <View style={styles.content}>
         <View accessible role="alert" aria-live="polite" style={styles.text}>
@@ -68,6 +79,7 @@ const styles = StyleSheet.create({
     gap: spacing.sm,
     padding: spacing.md,
     borderRadius: radius.banner,
+    borderWidth: 1,
   },
   content: {
     flex: 1,

@@ -18,7 +18,7 @@ import { attemptWrite } from './attemptWrite';
 const INITIAL_DESIGN_COUNT = 24;
 
 export const UNDO_DURATION_MS = 5000;
-/** The margin covers the Undo message's entering and leaving animations. */
+/** The Undo message's timer starts only once it has rendered, so the purge waits a little longer. */
 const PURGE_DELAY_MS = UNDO_DURATION_MS + 1000;
 
 export interface LibraryState {

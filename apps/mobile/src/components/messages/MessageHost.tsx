@@ -1,8 +1,8 @@
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactElement } from 'react';
-import { Pressable, View } from 'react-native';
+import { Pressable } from 'react-native';
 import FlashMessage from 'react-native-flash-message';
-import { useReducedMotion } from 'react-native-reanimated';
+import Animated, { FadeInDown } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { createThemedStyles } from '../../theme/createThemedStyles';
@@ -22,12 +22,12 @@ import { hideMessage, registerMessageHost, type FlashMessageOptions } from './sh
 const BOTTOM_OFFSET = BUTTON_HEIGHT + spacing.xxl;
 
 export function MessageHost(): ReactElement {
-  const isMotionReduced = useReducedMotion();
   return (
     <FlashMessage
       ref={attachHost}
       position="bottom"
-      animated={!isMotionReduced}
+      // The end of the library's hide animation would also remove a message shown during it.
+      animated={false}
       canRegisterAsDefault={false}
       MessageComponent={MessageBar}
     />
@@ -46,7 +46,10 @@ function MessageBar({
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   return (
-    <View style={[styles.container, { marginBottom: insets.bottom + BOTTOM_OFFSET }]}>
+    <Animated.View
+      entering={FadeInDown}
+      style={[styles.container, { marginBottom: insets.bottom + BOTTOM_OFFSET }]}
+    >
       <Pressable accessible={false} onPress={hideMessage} style={styles.bar}>
         {tone === 'error' && <Icon icon={TriangleAlert} color="onInverseSurface" size={20} />}
         <Text color="onInverseSurface" role="alert" numberOfLines={6} style={styles.text}>
@@ -66,7 +69,7 @@ function MessageBar({
           </Touchable>
         )}
       </Pressable>
-    </View>
+    </Animated.View>
   );
 }
 

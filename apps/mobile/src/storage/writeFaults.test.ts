@@ -1,0 +1,113 @@
+import { injectWriteFault } from '../../../../dev/fakes/injectWriteFault';
+import { createDesignFile, createTextFile } from '../../../../dev/testing/designFixtures';
+import {
+  getDesigns,
+  importFiles,
+  readStoredState,
+  restartHeadlessApp,
+  startHeadlessApp,
+} from '../../../../dev/testing/storeDriver';
+import { listThreads } from './threadRepository';
+
+const ROSE = createDesignFile('rose.dst', { threadHexes: ['#FF0000', '#00FF00'] });
+const TULIP = createDesignFile('tulip.pes', { widthMm: 60 });
+const ROSE_COLORS = createTextFile('rose.col', '2\r\n0,10,20,30\r\n1,40,50,60\r\n');
+const CHART_THREAD = {
+  brand: 'Isacord',
+  productLine: 'Polyester',
+  code: '1703',
+  name: 'Poppy',
+  hex: '#FF0000',
+};
+const CUSTOM_HOOP = { id: 'custom-1', label: 'Cap', widthMm: 130, heightMm: 60, shape: 'rect' };
+const START_TIME = Date.UTC(2027, 0, 10);
+
+const getRoseId = (app) => getDesigns(app).find((design) => design.fileName === ROSE.name).id;
+
+const OPERATIONS = {
+  import: (app) => importFiles(app, TULIP),
+  'duplicate import with a color sidecar': (app) => importFiles(app, ROSE, ROSE_COLORS),
+  delete: async (app) => {
+    app.stores.library.getState().deleteDesign(getRoseId(app));
+    await jest.runAllTimersAsync();
+  },
+  rename: (app) =>
+    app.stores.library.getState().updateDesign(getRoseId(app), { displayName: 'Rosa' }),
+  match: (app) => {
+    const threads = listThreads(app.services.database, getRoseId(app));
+    const matchedThreads = threads.map((thread) => ({
+      ...thread,
+      match: { thread: CHART_THREAD, deltaE: 3 },
+    }));
+    app.stores.openDesign.getState().saveThreads(getRoseId(app), matchedThreads);
+  },
+  recolor: (app) => {
+    const threads = listThreads(app.services.database, getRoseId(app));
+    const recoloredThreads = threads.map((thread) => ({
+      ...thread,
+      override: { hex: '#123456', chartThread: null },
+    }));
+    app.stores.openDesign.getState().saveThreads(getRoseId(app), recoloredThreads);
+  },
+  settings: (app) =>
+    app.stores.settings.getState().updateSettings({ units: 'in', paperSize: 'Letter' }),
+  'custom hoop deletion': (app) => app.stores.hoops.getState().deleteCustomHoop(CUSTOM_HOOP.id),
+  'owned threads': (app) => app.stores.ownedThreads.getState().setThreadsOwned(['a', 'b'], true),
+};
+
+async function createInitialSnapshot() {
+  const app = await startHeadlessApp();
+  app.stores.hoops.getState().saveCustomHoop(CUSTOM_HOOP);
+  app.stores.settings.getState().updateSettings({ defaultHoopId: CUSTOM_HOOP.id });
+  await importFiles(app, ROSE);
+  return app.services.createSnapshot();
+}
+
+async function readStateAfterRestart(app) {
+  const restartedApp = await restartHeadlessApp(app);
+  return {
+    ...readStoredState(restartedApp),
+    files: Object.fromEntries(restartedApp.services.documents.files),
+  };
+}
+
+async function runOperation(app, operation) {
+  jest.setSystemTime(START_TIME);
+  await operation(app);
+  return readStateAfterRestart(app);
+}
+
+beforeEach(() => {
+  jest.useFakeTimers({
+    now: START_TIME,
+    advanceTimers: false,
+    doNotFake: ['setImmediate', 'queueMicrotask', 'nextTick'],
+  });
+  jest.spyOn(console, 'warn').mockImplementation(() => undefined);
+});
+
+afterEach(() => {
+  jest.useRealTimers();
+  jest.restoreAllMocks();
+});
+
+describe.each(['fail', 'kill'])('when one write is made to %s', (mode) => {
+  it.each(Object.entries(OPERATIONS))(
+    '%s is wholly undone or wholly done after a restart',
+    async (_name, operation) => {
+      const snapshot = await createInitialSnapshot();
+      const stateBefore = await readStateAfterRestart(await startHeadlessApp(snapshot));
+      const stateAfter = await runOperation(await startHeadlessApp(snapshot), operation);
+      expect(stateAfter).not.toEqual(stateBefore);
+
+      for (let faultIndex = 0; ; faultIndex++) {
+        const app = await startHeadlessApp(snapshot);
+        const fault = injectWriteFault(app.services, mode, faultIndex);
+        const state = await runOperation(app, operation);
+
+        expect([stateBefore, stateAfter]).toContainEqual(state);
+        if (!fault.hasFired()) break;
+      }
+    },
+  );
+});
