@@ -2,7 +2,8 @@ import type { PatternThread } from '@tambour/pattern';
 import type { ChartThread } from '@tambour/threads';
 
 import type { DesignThread } from '../types/design';
-import { convertChartThread, formatThreadName, getSpoolThread } from './threadDisplay';
+import { formatChartName } from './chartText';
+import { formatThreadName, getSpoolThread, hasAssumedColor } from './threadDisplay';
 import { isMachineFunction } from './threadEdits';
 
 /** `step 2` or `steps 1, 3`. */
@@ -28,8 +29,12 @@ export function formatThreadList(
 
   const lines = [...spools.values()].map(({ spool, threadIndexes }) => {
     const line = `${formatSpool(spool)} (${formatStepNumbers(threadIndexes)})`;
-    const isMissing = !spool.isAssumed && !ownedThreads.some((owned) => isSameSpool(spool, owned));
-    return isMissing ? `${line} — not in My threads` : line;
+    if (spool.isAssumed) return line;
+    const isOwned = ownedThreads.some((owned) => isSameSpool(spool, owned));
+    const isAssumed = threadIndexes.every((index) => hasAssumedColor(threads[index]));
+    return [line, isAssumed && 'matched to an assumed color', !isOwned && 'not in My threads']
+      .filter(Boolean)
+      .join(' — ');
   });
   return [`Threads for ${displayName}`, '', ...lines].join('\n');
 }
@@ -44,7 +49,8 @@ function formatSpool(spool: PatternThread): string {
 /** Files name brands in their own words, so an equal code and color also identify a spool. */
 function isSameSpool(spool: PatternThread, chartThread: ChartThread): boolean {
   if (spool.code !== chartThread.code) return false;
-  const { brand, hex } = convertChartThread(chartThread);
   const isChartNamed = spool.brand?.startsWith(`${chartThread.brand} `) === true;
-  return isChartNamed ? spool.brand === brand : spool.hex === hex;
+  return isChartNamed
+    ? spool.brand === formatChartName(chartThread)
+    : spool.hex === chartThread.hex;
 }

@@ -38,15 +38,17 @@ export function useThreadSuggestions(
     const userCharts = allCharts.filter(
       (chart) => matchCharts.includes(chart) || usedChartNames.includes(formatChartName(chart)),
     );
+
+    if (query !== '') {
+      const otherCharts = allCharts.filter((chart) => !userCharts.includes(chart));
+      const results = searchThreads(userCharts, query).concat(searchThreads(otherCharts, query));
+      return [{ key: 'results', data: results }];
+    }
+
     const preferredCharts =
       userCharts.length > 0
         ? userCharts
         : allCharts.filter(({ id }) => DEFAULT_CHART_IDS.includes(id));
-
-    if (query !== '') {
-      const orderedCharts = [...new Set([...preferredCharts, ...allCharts])];
-      return [{ key: 'results', data: searchThreads(orderedCharts, query) }];
-    }
     const listNearest = (lists: readonly ThreadList[], count: number): ChartThread[] =>
       findNearestThreads(hex, lists, count).map(({ thread }) => thread);
     const nearestOwned = listNearest([{ threads: ownedThreads }], NEAREST_OWNED_COUNT);
