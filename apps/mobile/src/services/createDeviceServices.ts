@@ -4,7 +4,6 @@ import { CryptoDigestAlgorithm, digest } from 'expo-crypto';
 import { File, Paths } from 'expo-file-system';
 import { impactAsync, ImpactFeedbackStyle } from 'expo-haptics';
 import { getLocales } from 'expo-localization';
-import { shareAsync } from 'expo-sharing';
 import { hide as hideSplashScreen } from 'expo-splash-screen';
 import { Share } from 'react-native';
 
@@ -12,16 +11,19 @@ import packageJson from '../../package.json';
 import type { AssetModule, Services } from '../types/services';
 import { createDeviceFileStore } from './deviceFileStore';
 import { devicePrinter } from './devicePrinter';
+import { deleteStaleCopies } from './incomingCopies';
 import { subscribeToIncomingFiles } from './incomingFiles';
 import { openDeviceDatabase } from './openDeviceDatabase';
 import { openLink } from './openLink';
 import { pickDirectory } from './pickDirectory';
 import { pickFiles } from './pickFiles';
+import { shareFile } from './shareFile';
 import { WebViewHtmlPreview } from './WebViewHtmlPreview';
 
 const SURFACE_SIZE_PX = 2048;
 
 export function createDeviceServices(): Services {
+  deleteStaleCopies();
   return {
     openDatabase: openDeviceDatabase,
     documents: createDeviceFileStore(Paths.document),
@@ -31,7 +33,7 @@ export function createDeviceServices(): Services {
     pickFiles,
     subscribeToIncomingFiles,
     pickDirectory,
-    shareFile: (uri, mimeType) => shareAsync(uri, { mimeType }),
+    shareFile,
     shareText: async (message) => {
       await Share.share({ message });
     },
