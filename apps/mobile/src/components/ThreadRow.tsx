@@ -3,19 +3,14 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import {
-  formatThreadName,
-  getEffectiveThread,
-  getSpoolThread,
-  getThreadHex,
-} from '../designs/threadDisplay';
+import { formatThreadName, getEffectiveThread, getSpoolThread } from '../designs/threadDisplay';
 import { createThemedStyles } from '../theme/createThemedStyles';
 import { spacing } from '../theme/metrics';
 import type { DesignThread } from '../types/design';
 import { Icon } from './Icon';
+import { StepSwatches } from './StepSwatches';
 import { Tag } from './Tag';
 import { Text } from './Text';
-import { ThreadSwatch } from './ThreadSwatch';
 import { Touchable } from './Touchable';
 
 interface ThreadRowProps {
@@ -28,7 +23,7 @@ interface ThreadRowProps {
 /** One step of a design's thread list: the spool to use, and the values that it came from. */
 export function ThreadRow({ thread, isStop, onPress }: ThreadRowProps): ReactElement {
   const styles = useStyles();
-  const { index, stitchCount, match } = thread;
+  const { index, stitchCount } = thread;
   const title = formatThreadName(getSpoolThread(thread));
   const details = listThreadDetails(thread);
   const isEditable = thread.source.machineFunction === null;
@@ -46,13 +41,7 @@ export function ThreadRow({ thread, isStop, onPress }: ThreadRowProps): ReactEle
 
   const content = (
     <>
-      <Text variant="caption" color="textMuted" isTabular isCentered style={styles.index}>
-        {index + 1}
-      </Text>
-      <View style={styles.swatches}>
-        <ThreadSwatch hex={getThreadHex(thread)} />
-        {match && <ThreadSwatch hex={match.thread.hex} />}
-      </View>
+      <StepSwatches thread={thread} />
       <View style={styles.text}>
         <View style={styles.titleLine}>
           <Text variant="bodyStrong" style={styles.title}>
@@ -129,8 +118,6 @@ const useStyles = createThemedStyles((colors) => ({
     padding: spacing.sm,
   },
   pressed: { backgroundColor: colors.surfacePressed },
-  index: { minWidth: 24 },
-  swatches: { flexDirection: 'row', gap: 2, marginRight: spacing.xs },
   text: { flex: 1 },
   titleLine: {
     flexDirection: 'row',

@@ -5,17 +5,12 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { Icon } from '../../components/Icon';
+import { StepSwatches } from '../../components/StepSwatches';
 import { Tag } from '../../components/Tag';
 import { Text } from '../../components/Text';
-import { ThreadSwatch } from '../../components/ThreadSwatch';
 import { Touchable } from '../../components/Touchable';
 import { formatChartName, formatDeltaE } from '../../designs/chartText';
-import {
-  formatThreadName,
-  getSpoolThread,
-  getThreadHex,
-  hasAssumedColor,
-} from '../../designs/threadDisplay';
+import { formatThreadName, getSpoolThread, hasAssumedColor } from '../../designs/threadDisplay';
 import { isMachineFunction } from '../../designs/threadEdits';
 import { createThemedStyles } from '../../theme/createThemedStyles';
 import { spacing } from '../../theme/metrics';
@@ -34,22 +29,19 @@ interface MatchRowProps {
 export function MatchRow(props: MatchRowProps): ReactElement {
   const { thread, lists, isExpanded } = props;
   const styles = useStyles();
-  const { index, match } = thread;
   const title = formatThreadName(getSpoolThread(thread));
   const subtitle = describeMatch(thread);
   const warnings = listWarnings(thread);
-  const accessibilityLabel = [`Step ${index + 1}`, title, subtitle, ...warnings].join(', ');
+  const accessibilityLabel = [`Step ${thread.index + 1}`, title, subtitle, ...warnings].join(', ');
 
   const summary = (
     <>
-      <Text variant="caption" color="textMuted" isTabular isCentered style={styles.index}>
-        {index + 1}
-      </Text>
-      <View style={styles.swatches}>
-        <ThreadSwatch hex={getThreadHex(thread)} />
-        {match && <ThreadSwatch hex={match.thread.hex} />}
-        {!match && !isMachineFunction(thread) && <View style={styles.emptySwatch} />}
-      </View>
+      <StepSwatches
+        thread={thread}
+        matchPlaceholder={
+          <View style={[styles.placeholder, !isMachineFunction(thread) && styles.dashed]} />
+        }
+      />
       <View style={styles.text}>
         <View style={styles.titleLine}>
           <Text variant="bodyStrong" style={styles.title}>
@@ -116,10 +108,8 @@ const useStyles = createThemedStyles((colors) => ({
     paddingRight: spacing.md,
   },
   pressed: { backgroundColor: colors.surfacePressed },
-  index: { minWidth: 24 },
-  swatches: { width: 62, flexDirection: 'row', gap: 2 },
-  emptySwatch: {
-    width: 28,
+  placeholder: { width: 28 },
+  dashed: {
     borderRadius: 6,
     borderWidth: 1,
     borderStyle: 'dashed',
