@@ -5,7 +5,12 @@ import packageJson from '../../apps/mobile/package.json';
 import type { Services } from '../../apps/mobile/src/types/services';
 import { computeSha256 } from '../fakes/computeSha256';
 import { downloadBlob, pickBrowserFiles, subscribeToDroppedFiles } from './browserFiles';
-import { createBrowserPrinter, IframeHtmlPreview } from './browserPrinter';
+import {
+  createBrowserPrinter,
+  IframeHtmlPreview,
+  isHtmlInPlaceOfPdf,
+  printHtmlFile,
+} from './browserPrinter';
 import { BlobUrlFileStore } from './BlobUrlFileStore';
 import { openPersistentDatabase, openPersistentFileStore } from './persistentStorage';
 
@@ -34,7 +39,8 @@ export async function createPreviewServices(): Promise<Services> {
     }),
     shareFile: async (uri) => {
       const file = temporaryFiles.getFileByUri(uri);
-      downloadBlob(file.name, file);
+      if (await isHtmlInPlaceOfPdf(file)) await printHtmlFile(file);
+      else downloadBlob(file.name, file);
     },
     shareText: async (text) => downloadBlob('shared.txt', new Blob([text])),
     openLink: async (url) => {

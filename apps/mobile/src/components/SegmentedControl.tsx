@@ -11,7 +11,7 @@ const TRACK_PADDING = 3;
 
 interface SegmentedControlProps<Value extends string> {
   accessibilityLabel: string;
-  options: readonly { value: Value; label: string }[];
+  options: readonly { value: Value; label: string; isDisabled?: boolean }[];
   value: Value;
   onChange: (value: Value) => void;
   style?: StyleProp<ViewStyle>;
@@ -27,13 +27,14 @@ export function SegmentedControl<Value extends string>(
       aria-label={props.accessibilityLabel}
       style={[styles.track, props.style]}
     >
-      {props.options.map(({ value, label }) => {
+      {props.options.map(({ value, label, isDisabled }) => {
         const isSelected = value === props.value;
         return (
           <Touchable
             key={value}
             role="radio"
             aria-checked={isSelected}
+            disabled={isDisabled}
             hitSlop={{ top: TRACK_PADDING, bottom: TRACK_PADDING }}
             onPress={() => props.onChange(value)}
             style={[styles.segment, isSelected && styles.selected]}

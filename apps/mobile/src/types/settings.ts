@@ -1,6 +1,7 @@
 import type { Units } from '@tambour/pattern';
+import type { PaperSize } from '@tambour/worksheet';
 
-export type PaperSize = 'A4' | 'Letter';
+export type { PaperSize };
 
 export interface Settings {
   units: Units;

@@ -1,0 +1,70 @@
+import { formatExcess, type HoopFitResult } from '@tambour/hoops';
+import type { Units } from '@tambour/pattern';
+import type { Printout } from '@tambour/worksheet';
+import { useCallback } from 'react';
+
+import { useRenderer } from '../../contexts/RendererContext';
+import { useServices } from '../../contexts/ServicesContext';
+import { useSettings } from '../../contexts/StoreContext';
+import { DAMAGED_FILE_MESSAGE } from '../../designs/designText';
+import { useHoopFit } from '../../designs/useHoopFit';
+import { useOpenDesign } from '../../designs/useOpenDesign';
+import { FONT_ASSETS } from '../../theme/typography';
+import { useAsyncValue, type AsyncValue } from './useAsyncValue';
+
+function describeVerdict(result: HoopFitResult, units: Units): string {
+  if (result.verdict === 'exceeds') return `exceeds by ${formatExcess(result, units)}`;
+  return result.verdict === 'fits' ? 'fits' : "fit can't be confirmed";
+}
+
+/** The open design's picture, fonts and facts, which the worksheet and the template share. */
+export function usePrintout(): AsyncValue<Printout> {
+  const services = useServices();
+  const renderer = useRenderer();
+  const { units, paperSize } = useSettings();
+  const { design, renderSource } = useOpenDesign();
+  const hoopFit = useHoopFit();
+
+  // `design` and `hoopFit` change identity more often than these values, as when a thumbnail is saved.
+  const { displayName, rotationDegrees, parseState } = design;
+  const { widthMm, heightMm } = design.size;
+  const hoop = hoopFit?.hoop;
+  const verdictText = hoopFit && describeVerdict(hoopFit.result, units);
+
+  const loadPrintout = useCallback(
+    async (signal: AbortSignal): Promise<Printout> => {
+      const [picture, title, regular, bold] = await Promise.all([
+        renderer.renderBoundsJpeg({ source: renderSource, signal }),
+        services.readAsset(FONT_ASSETS['Fraunces-SemiBold']),
+        services.readAsset(FONT_ASSETS['Inter-Regular']),
+        services.readAsset(FONT_ASSETS['Inter-SemiBold']),
+      ]);
+      return {
+        title: displayName,
+        size: { widthMm, heightMm },
+        rotationDegrees,
+        hoop: hoop && verdictText ? { ...hoop, verdictText } : null,
+        warning: parseState === 'damaged' ? DAMAGED_FILE_MESSAGE : null,
+        picture,
+        units,
+        paperSize,
+        fonts: { title, regular, bold },
+      };
+    },
+    [
+      services,
+      renderer,
+      renderSource,
+      displayName,
+      widthMm,
+      heightMm,
+      rotationDegrees,
+      hoop,
+      verdictText,
+      parseState,
+      units,
+      paperSize,
+    ],
+  );
+  return useAsyncValue(loadPrintout);
+}
