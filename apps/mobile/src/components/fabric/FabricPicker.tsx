@@ -1,6 +1,6 @@
 import { FABRIC_PRESETS } from '@tambour/renderer';
 import { useRef, useState, type ReactElement, type ReactNode } from 'react';
-import { Keyboard, ScrollView, StyleSheet, View } from 'react-native';
+import { Keyboard, ScrollView, StyleSheet, View, type ScrollViewInstance } from 'react-native';
 
 import { READABLE_COLUMN, spacing } from '../../theme/metrics';
 import { HexColorField } from '../HexColorField';
@@ -14,7 +14,7 @@ interface FabricPickerProps {
 
 /** The preset fabrics and a field for any other color. */
 export function FabricPicker({ fabricHex, onChange, header }: FabricPickerProps): ReactElement {
-  const scrollViewRef = useRef<ScrollView>(null);
+  const scrollViewRef = useRef<ScrollViewInstance>(null);
   const [isFieldFocused, setIsFieldFocused] = useState(false);
   // A new key clears the field's text, which may be invalid.
   const [fieldKey, setFieldKey] = useState(0);

@@ -1,6 +1,12 @@
 import type { Hoop, HoopFitResult } from '@tambour/hoops';
-import { Fragment, useRef, type ReactElement, type ReactNode } from 'react';
-import { ScrollView, StyleSheet, View, type LayoutChangeEvent } from 'react-native';
+import { useRef, type ReactElement, type ReactNode } from 'react';
+import {
+  ScrollView,
+  StyleSheet,
+  View,
+  type LayoutChangeEvent,
+  type ScrollViewInstance,
+} from 'react-native';
 
 import { useHoopStore } from '../../contexts/StoreContext';
 import { spacing } from '../../theme/metrics';
@@ -29,8 +35,9 @@ export function HoopPicker(props: HoopPickerProps): ReactElement {
   const hoops = useHoopStore((state) => state.hoops);
   const ownedHoops = useHoopStore((state) => state.ownedHoops);
   const otherHoops = hoops.filter((hoop) => !ownedHoops.some(({ id }) => id === hoop.id));
+  const hasOwnedHoops = ownedHoops.length > 0;
 
-  const scrollViewRef = useRef<ScrollView>(null);
+  const scrollViewRef = useRef<ScrollViewInstance>(null);
   const scrollTargetIdRef = useRef(selectedHoopId);
   function scrollToInitialSelection(hoop: Hoop, { nativeEvent }: LayoutChangeEvent): void {
     if (hoop.id !== scrollTargetIdRef.current) return;
@@ -39,32 +46,7 @@ export function HoopPicker(props: HoopPickerProps): ReactElement {
     scrollViewRef.current?.scrollTo({ y, animated: false });
   }
 
-  // The rows are direct children of the scroll content, so that their layout is a scroll offset.
-  function renderGroup(title: string, groupHoops: readonly Hoop[]): ReactElement {
-    return (
-      <Fragment key={title}>
-        <View style={styles.spaced}>
-          <SectionTitle title={title} />
-        </View>
-        {groupHoops.map((hoop, index) => (
-          <View key={hoop.id} onLayout={(event) => scrollToInitialSelection(hoop, event)}>
-            <CardSegment index={index} itemCount={groupHoops.length}>
-              <HoopRow
-                hoop={hoop}
-                kind="radio"
-                isChecked={hoop.id === selectedHoopId}
-                isBrandShown={groupHoops === ownedHoops}
-                fitResult={checkFit?.(hoop)}
-                onPress={() => onSelect(hoop.id)}
-              />
-            </CardSegment>
-          </View>
-        ))}
-      </Fragment>
-    );
-  }
-
-  const hasOwnedHoops = ownedHoops.length > 0;
+  const groupProps = { selectedHoopId, onSelect, checkFit, onRowLayout: scrollToInitialSelection };
   return (
     <ScrollView ref={scrollViewRef} {...PAGE_LIST_PROPS}>
       {props.header && <View style={styles.header}>{props.header}</View>}
@@ -76,7 +58,9 @@ export function HoopPicker(props: HoopPickerProps): ReactElement {
           onPress={() => onSelect(null)}
         />
       </Card>
-      {hasOwnedHoops && renderGroup('My hoops', ownedHoops)}
+      {hasOwnedHoops && (
+        <HoopGroup title="My hoops" hoops={ownedHoops} isBrandShown {...groupProps} />
+      )}
       <Card style={styles.spaced}>
         <ListRow
           title={hasOwnedHoops ? 'Edit my hoops' : 'Add my hoops'}
@@ -84,8 +68,42 @@ export function HoopPicker(props: HoopPickerProps): ReactElement {
           onPress={props.onEditOwnedHoops}
         />
       </Card>
-      {groupHoopsByBrand(otherHoops).map((group) => renderGroup(group.brand, group.hoops))}
+      {groupHoopsByBrand(otherHoops).map((group) => (
+        <HoopGroup key={group.brand} title={group.brand} hoops={group.hoops} {...groupProps} />
+      ))}
     </ScrollView>
+  );
+}
+
+interface HoopGroupProps extends Pick<HoopPickerProps, 'selectedHoopId' | 'onSelect' | 'checkFit'> {
+  title: string;
+  hoops: readonly Hoop[];
+  isBrandShown?: boolean;
+  onRowLayout: (hoop: Hoop, event: LayoutChangeEvent) => void;
+}
+
+/** Has no wrapping view, so that a row's layout position is its scroll offset. */
+function HoopGroup({ title, hoops, ...props }: HoopGroupProps): ReactElement {
+  return (
+    <>
+      <View style={styles.spaced}>
+        <SectionTitle title={title} />
+      </View>
+      {hoops.map((hoop, index) => (
+        <View key={hoop.id} onLayout={(event) => props.onRowLayout(hoop, event)}>
+          <CardSegment index={index} itemCount={hoops.length}>
+            <HoopRow
+              hoop={hoop}
+              kind="radio"
+              isChecked={hoop.id === props.selectedHoopId}
+              isBrandShown={props.isBrandShown}
+              fitResult={props.checkFit?.(hoop)}
+              onPress={() => props.onSelect(hoop.id)}
+            />
+          </CardSegment>
+        </View>
+      ))}
+    </>
   );
 }
 

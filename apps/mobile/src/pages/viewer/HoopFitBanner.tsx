@@ -9,6 +9,8 @@ import { CUSTOM_HOOP_BRAND } from '../../storage/hoopRepository';
 import { useRotateDesign } from './useRotateDesign';
 
 const APPROXIMATE_NOTE = "This hoop's outline is approximate.";
+/** Labels that are spoken with a leading vowel: `Oval`, `8 × 8 in`, `11 × 18 in`, the spelled-out `SQ14b`. */
+const VOWEL_SOUND_PATTERN = /^([AEIOUaeiou]|8|1[18]\b|[FHLMNRSX][A-Z]?\d)/;
 
 /** Shown unless the design fits. It is compact under a sheet, which leaves little room and takes the touches. */
 export function HoopFitBanner({ isCompact }: { isCompact: boolean }): ReactElement | null {
@@ -69,7 +71,7 @@ function describeAdvice(
 ): string {
   if (fitsWhenRotated) return 'Fits if turned 90°.';
   const hoop = smallestBrandHoop ?? smallestOwnedHoop;
-  if (hoop) return `Needs ${/^(8|[AEIOU])/i.test(hoop.label) ? 'an' : 'a'} ${hoop.label} hoop.`;
+  if (hoop) return `Needs ${VOWEL_SOUND_PATTERN.test(hoop.label) ? 'an' : 'a'} ${hoop.label} hoop.`;
   return brand === CUSTOM_HOOP_BRAND
     ? 'Needs a larger hoop.'
     : `Too big for every ${brand} hoop in the list.`;
