@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 
 import { createDamagedFile, createDesignFile } from '../../dev/testing/designFixtures';
-import { buildEmb } from '../../packages/formats/src/reading/testing/buildEmb';
+import { PREVIEW_ONLY_FILE } from '../../dev/testing/inspectionFixtures';
 import { openInViewer, pressButton } from '../support/appActions';
 import { captureState } from '../support/captureState';
 import { expect, test } from '../support/previewTest';
@@ -54,7 +54,7 @@ test('export of a damaged design', async ({ page }) => {
 });
 
 test('export of a preview-only design', async ({ page }) => {
-  await openInViewer(page, { name: 'rose.emb', bytes: buildEmb() });
+  await openInViewer(page, PREVIEW_ONLY_FILE);
   await pressButton(page, 'Export');
   await expect(page.getByRole('button', { name: 'Send original file' })).toBeVisible();
   await captureState(page, 'export-preview-only');
