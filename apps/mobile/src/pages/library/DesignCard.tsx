@@ -7,22 +7,15 @@ import { Tag } from '../../components/Tag';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { useSettingsStore } from '../../contexts/StoreContext';
-import { formatStitchCount } from '../../designs/designText';
-import type { Tone } from '../../theme/colors';
+import { formatStitchCount, PARSE_STATE_TAGS } from '../../designs/designText';
 import { createThemedStyles } from '../../theme/createThemedStyles';
 import { radius, spacing } from '../../theme/metrics';
-import type { Design, ParseState } from '../../types/design';
+import type { Design } from '../../types/design';
 import { formatOpenedDate } from './formatOpenedDate';
 import { SwipeToDelete } from './SwipeToDelete';
 
 const ROW_THUMBNAIL_SIZE = 84;
-
-const STATE_TAGS: Record<ParseState, { label: string; tone: Tone } | null> = {
-  parsed: null,
-  damaged: { label: 'May be damaged', tone: 'warning' },
-  previewOnly: { label: 'Preview only', tone: 'neutral' },
-  failed: { label: 'File missing', tone: 'error' },
-};
+const NO_BREAK_SPACE = '\u00A0';
 
 const ACCESSIBILITY_ACTIONS = [
   { name: 'rename', label: 'Rename' },
@@ -50,7 +43,7 @@ export const DesignCard = memo(function DesignCard({
   const sizeText = formatSize(design.size, units);
   const stitchCountText = formatStitchCount(design);
   const formatLabel = design.formatId.toUpperCase();
-  const stateTag = STATE_TAGS[design.parseState];
+  const stateTag = PARSE_STATE_TAGS[design.parseState];
   const dateText = formatOpenedDate(design.lastOpenedAt);
 
   function handleAccessibilityAction({ nativeEvent }: AccessibilityActionEvent): void {
@@ -85,7 +78,7 @@ export const DesignCard = memo(function DesignCard({
             {design.displayName}
           </Text>
           <Text variant="caption" color="textMuted">
-            {`${sizeText} · ${stitchCountText}`}
+            {`${sizeText} · ${stitchCountText.replace(' ', NO_BREAK_SPACE)}`}
           </Text>
           <View style={styles.tags}>
             <Tag label={formatLabel} />

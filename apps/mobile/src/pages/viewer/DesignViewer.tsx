@@ -18,7 +18,7 @@ export function DesignViewer(): ReactElement {
   const styles = useStyles();
   const { design, pattern, threads } = useOpenDesign();
   const { playback, openPlayer, closePlayer } = usePlayback(pattern);
-  const { isTablet, sidePanelWidth } = useWindowLayout();
+  const { sidePanelWidth } = useWindowLayout();
   const [isRenaming, setIsRenaming] = useState(false);
   const [controlsHeight, setControlsHeight] = useState(0);
   const menuItems = useViewerMenu(() => setIsRenaming(true));
@@ -32,7 +32,7 @@ export function DesignViewer(): ReactElement {
           onLayout={({ nativeEvent }) => setControlsHeight(nativeEvent.layout.height)}
           style={hasSidePanel ? [styles.sidePanel, { width: sidePanelWidth }] : styles.bottomPanel}
         >
-          {isTablet && <SideThreadList />}
+          {hasSidePanel && <SideThreadList />}
           <ScrollView bounces={false} style={styles.controls}>
             {playback ? (
               <PlayerPanel playback={playback} threads={threads} onDone={closePlayer} />

@@ -9,7 +9,7 @@ import { isStopThread } from '../../designs/threadDisplay';
 import { useOpenDesign } from '../../designs/useOpenDesign';
 import { spacing } from '../../theme/metrics';
 
-/** The thread list beside the canvas, on tablets. */
+/** The thread list beside the canvas, on tablets and in landscape. */
 export function SideThreadList(): ReactElement {
   const navigation = useNavigation();
   const { threads } = useOpenDesign();

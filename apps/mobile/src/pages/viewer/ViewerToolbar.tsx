@@ -87,17 +87,14 @@ export function ViewerToolbar({ onPlay }: { onPlay: () => void }): ReactElement 
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  chips: { flexDirection: 'row', gap: 6, paddingHorizontal: spacing.md, paddingBottom: spacing.sm },
-  // Where the icon and the label do not fit side by side, the label wraps below the icon.
-  chip: {
-    flex: 1,
+  chips: {
+    flexDirection: 'row',
     flexWrap: 'wrap',
-    alignContent: 'center',
-    columnGap: spacing.xs,
-    rowGap: 0,
-    paddingHorizontal: spacing.xs,
-    borderRadius: 24,
+    gap: 6,
+    paddingHorizontal: spacing.md,
+    paddingBottom: spacing.sm,
   },
+  chip: { flexGrow: 1, gap: spacing.xs, paddingHorizontal: 3 },
   pageButtons: { flexDirection: 'row', borderTopWidth: 1, borderTopColor: colors.border },
   pageButton: {
     flexGrow: 1,
