@@ -1,9 +1,17 @@
 import { splitFileName } from '@tambour/formats';
 import { formatQuantity } from '@tambour/pattern';
 
-import type { Design } from '../types/design';
+import type { Tone } from '../theme/colors';
+import type { Design, ParseState } from '../types/design';
 
 export const DAMAGED_FILE_MESSAGE = 'File may be damaged.';
+
+export const PARSE_STATE_TAGS: Record<ParseState, { label: string; tone: Tone } | null> = {
+  parsed: null,
+  damaged: { label: 'May be damaged', tone: 'warning' },
+  previewOnly: { label: 'Preview only', tone: 'neutral' },
+  failed: { label: 'File missing', tone: 'error' },
+};
 
 /** Why the controls that need stitches are disabled for a preview-only design. */
 export function describePreviewOnly({ formatId }: Pick<Design, 'formatId'>): string {

@@ -2,7 +2,7 @@ import { readDesign, type DesignReadResult } from '@tambour/formats';
 import { createFitOutline, createSizeOutline, type FitOutline } from '@tambour/hoops';
 import { getSizeMm, type PatternThread } from '@tambour/pattern';
 
-import type { DesignContent, DesignThread } from '../types/design';
+import type { DesignContent, DesignThread, ParseState } from '../types/design';
 import type { DesignRow } from './designRow';
 
 /** Everything that is derived from a source file. */
@@ -37,6 +37,12 @@ export function parseSource(bytes: Uint8Array, fileName: string): ParsedSource {
   };
 }
 
+export function getParseState({
+  outcome,
+}: Pick<DesignReadResult, 'outcome'>): Exclude<ParseState, 'failed'> {
+  return outcome === 'design' ? 'parsed' : outcome;
+}
+
 export function createSourceOutline(result: DesignReadResult): FitOutline {
   return result.outcome === 'previewOnly'
     ? createSizeOutline(result.preview)
@@ -50,7 +56,7 @@ function createColumns(result: DesignReadResult): Partial<DesignRow> {
       : { ...result.pattern, ...getSizeMm(result.pattern.bounds) };
   return {
     format_id: result.formatId,
-    parse_state: result.outcome === 'design' ? 'parsed' : result.outcome,
+    parse_state: getParseState(result),
     width_mm: summary.widthMm,
     height_mm: summary.heightMm,
     stitch_count: summary.stitchCount,

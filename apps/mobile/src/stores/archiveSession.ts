@@ -19,6 +19,9 @@ import type { ImportRequest, ImportResult } from '../storage/importDesign';
 import { createSourceOutline } from '../storage/parseSource';
 import type { Settings } from '../types/settings';
 
+/** Rendering the progress takes longer than scanning a small entry. */
+const MAX_SCAN_UPDATE_COUNT = 100;
+
 export interface ArchiveSessionState {
   archiveName: string;
   phase: 'scanning' | 'selecting' | 'importing';
@@ -77,8 +80,10 @@ export function createArchiveSession(
   async function scan(): Promise<void> {
     const { designs, failures } = await scanArchive(bytes, {
       signal,
-      onProgress: (completedCount, totalCount) =>
-        store.setState({ progress: { completedCount, totalCount } }),
+      onProgress: (completedCount, totalCount) => {
+        if (completedCount % Math.ceil(totalCount / MAX_SCAN_UPDATE_COUNT) !== 0) return;
+        store.setState({ progress: { completedCount, totalCount } });
+      },
       onDesignRead: (entry, result) => fitOutlines.set(entry, createSourceOutline(result)),
     });
     store.setState({

@@ -57,11 +57,7 @@ export function createImportStore(
   const target: ImportTarget = {
     getSettings: () => settingsStore.getState().settings,
     listDisplayNames: () => listDesigns(storage.database).map((design) => design.displayName),
-    importRequest: async (request) => {
-      const result = await importDesign(storage, request, target.getSettings());
-      libraryStore.getState().reloadDesign(result.designId);
-      return result;
-    },
+    importRequest: (request) => importDesign(storage, request, target.getSettings()),
   };
 
   /** An unreadable sidecar is reported, and does not block its design. */
@@ -71,6 +67,7 @@ export function createImportStore(
   ): Promise<ImportSummary> {
     const sidecarThreads = await readSidecarThreads(sidecarFiles);
     const result = await target.importRequest({ fileName: file.name, bytes, sidecarThreads });
+    libraryStore.getState().reloadDesign(result.designId);
     const failures = (sidecarThreads ? [] : sidecarFiles).map(({ name }) => ({
       fileName: name,
       reason: UNREADABLE_SIDECAR_MESSAGE,
@@ -92,6 +89,8 @@ export function createImportStore(
       return session.run().finally(() => {
         dismissArchive?.();
         set({ archiveSession: null });
+        // Once at the end: the Library would render a thumbnail for each design that passes its top row.
+        libraryStore.getState().reloadDesigns();
       });
     }
 

@@ -8,8 +8,8 @@ import type { ZipEntry } from './zipDirectory';
 
 const STORED_METHOD = 0;
 const DEFLATE_METHOD = 8;
-/** Deflate expands at most 1,032-fold, so the limits are checked at least every 8.5 MB of output. */
-const INPUT_CHUNK_LENGTH = 8 * 1024;
+/** Deflate expands at most 1,032-fold, so the limits are checked at least every 4 MB of output. */
+const INPUT_CHUNK_LENGTH = 4 * 1024;
 const CRC_CHUNK_LENGTH = 256 * 1024;
 /** Above the largest stored block, which fflate buffers whole before it emits anything. */
 const MAX_INPUT_SURPLUS = 128 * 1024;

@@ -10,17 +10,13 @@ import { Tag } from '../../components/Tag';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { useSettingsStore } from '../../contexts/StoreContext';
+import { PARSE_STATE_TAGS } from '../../designs/designText';
+import { getParseState } from '../../storage/parseSource';
 import { createThemedStyles } from '../../theme/createThemedStyles';
 import { MIN_TOUCH_SIZE, radius, spacing } from '../../theme/metrics';
 import type { FitLabel } from './archiveFit';
 import { ArchiveThumbnail } from './ArchiveThumbnail';
 import type { ArchiveThumbnails } from './archiveThumbnails';
-
-const OUTCOME_TAGS = {
-  design: null,
-  damaged: { label: 'May be damaged', tone: 'warning' },
-  previewOnly: { label: 'Preview only', tone: 'neutral' },
-} as const;
 
 interface ArchiveDesignRowProps {
   design: ArchiveDesign;
@@ -43,7 +39,7 @@ export const ArchiveDesignRow = memo(function ArchiveDesignRow(
   const name = splitFileName(fileName).baseName;
   const sizeText = formatSize(file.size, units);
   const formatLabel = file.formatId.toUpperCase();
-  const outcomeTag = OUTCOME_TAGS[file.outcome];
+  const stateTag = PARSE_STATE_TAGS[getParseState(file)];
   const otherFormatLabels = design.files
     .filter((other) => other !== file)
     .map((other) => other.formatId.toUpperCase());
@@ -54,7 +50,7 @@ export const ArchiveDesignRow = memo(function ArchiveDesignRow(
       <Touchable
         role="checkbox"
         aria-checked={isSelected}
-        aria-label={[name, sizeText, formatLabel, directory, fit?.label, outcomeTag?.label]
+        aria-label={[name, sizeText, formatLabel, directory, fit?.label, stateTag?.label]
           .filter(Boolean)
           .join(', ')}
         onPress={() => props.onToggle(design)}
@@ -71,7 +67,7 @@ export const ArchiveDesignRow = memo(function ArchiveDesignRow(
           </Text>
           <View style={styles.tags}>
             {!hasFormatChoice && <Tag label={formatLabel} />}
-            {outcomeTag && <Tag {...outcomeTag} />}
+            {stateTag && <Tag {...stateTag} />}
             {fit && <Tag label={fit.label} tone={fit.tone} />}
           </View>
         </View>

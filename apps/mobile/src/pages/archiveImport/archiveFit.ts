@@ -1,9 +1,10 @@
 import type { ArchiveFile } from '@tambour/formats';
-import { rotateFitOutline, type FitOutline, type Hoop } from '@tambour/hoops';
+import { rotateFitOutline, type FitOutline, type Hoop, type HoopFitVerdict } from '@tambour/hoops';
 import { useMemo } from 'react';
 
 import { useHoopStore, useSettingsStore } from '../../contexts/StoreContext';
 import { checkDesignFit } from '../../designs/designFit';
+import { getParseState } from '../../storage/parseSource';
 import type { Tone } from '../../theme/colors';
 
 export interface FitLabel {
@@ -28,13 +29,13 @@ export function useUserHoops(): Hoop[] {
 
 /** Names the first of `hoops` that holds the design. Null when `hoops` is empty. */
 export function describeFit(
-  { outcome }: Pick<ArchiveFile, 'outcome'>,
+  file: ArchiveFile,
   outline: FitOutline,
   hoops: readonly Hoop[],
 ): FitLabel | null {
   if (hoops.length === 0) return null;
-  const parseState = outcome === 'design' ? 'parsed' : outcome;
-  const listVerdicts = (checkedOutline: FitOutline): string[] =>
+  const parseState = getParseState(file);
+  const listVerdicts = (checkedOutline: FitOutline): HoopFitVerdict[] =>
     hoops.map((hoop) => checkDesignFit({ parseState }, checkedOutline, hoop).verdict);
 
   const verdicts = listVerdicts(outline);
