@@ -1,4 +1,4 @@
-import { ImageFormat, type SkCanvas, type SkSurface } from '@shopify/react-native-skia';
+import { ImageFormat, Skia, type SkCanvas, type SkSurface } from '@shopify/react-native-skia';
 
 import { drawDropShadow } from './dropShadow';
 import type { Region } from './region';
