@@ -29,7 +29,7 @@ export function createPrintout(overrides: Partial<Printout> = {}): Printout {
     rotationDegrees: 0,
     hoop: null,
     warning: null,
-    picture: { jpegBytes: JPEG_HEADER, ...size },
+    picture: { jpegBytes: JPEG_HEADER, isBlank: false, ...size },
     units: 'mm',
     paperSize: 'A4',
     fonts: {
@@ -64,7 +64,6 @@ export function createWorksheetInput(overrides: Partial<WorksheetInput> = {}): W
     metadata: {},
     stitchCount: 8487,
     estimate: { durationMinutes: 23, topThreadMeters: 48, bobbinThreadMeters: 29 },
-    hasPicture: true,
     rows: createRows(1),
     footnotes: [],
     ...overrides,

@@ -1,4 +1,4 @@
-import { buildEmb } from '../../packages/formats/src/reading/testing/buildEmb';
+import { createEmbFile } from '../../dev/fixtures/previewOnlyFixtures';
 import { createDesignFile } from '../../dev/testing/designFixtures';
 import { readSampleFile } from '../support/appActions';
 import { captureState } from '../support/captureState';
@@ -19,6 +19,6 @@ test('worksheet with a tiled template', async ({ page }) => {
 });
 
 test('worksheet of a preview-only design', async ({ page }) => {
-  await openWorksheet(page, { name: 'rose.emb', bytes: buildEmb() });
+  await openWorksheet(page, createEmbFile('rose.emb'));
   await captureState(page, 'worksheet-preview-only');
 });

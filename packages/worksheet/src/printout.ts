@@ -12,6 +12,8 @@ export interface PrintoutFonts {
 /** A JPEG on white, centered on the stitch bounds, that covers exactly `widthMm` × `heightMm`. */
 export interface PrintoutPicture extends SizeMm {
   jpegBytes: Uint8Array;
+  /** True for a preview-only file whose embedded picture is missing or unreadable. */
+  isBlank: boolean;
 }
 
 /** The size is that of the sewing field. */

@@ -31,8 +31,8 @@ test('says that the design is rotated', () => {
 });
 
 test('says so when there is no picture', () => {
-  const html = createHtml({ hasPicture: false });
-  expect(html).toContain('This file has no picture.');
+  const html = createHtml({ picture: { isBlank: true } });
+  expect(html).toContain('This file has no picture to show.');
   expect(html).not.toContain('<img');
 });
 

@@ -21,8 +21,6 @@ export interface WorksheetInput extends Printout {
   stitchCount: number;
   /** Null for a preview-only design, whose `stitchCount` includes jumps. */
   estimate: SewingEstimate | null;
-  /** False for a preview-only file without an embedded picture. */
-  hasPicture: boolean;
   rows: readonly WorksheetRow[];
   /** Plain sentences for the foot of each page. */
   footnotes: readonly string[];
@@ -71,9 +69,9 @@ function renderFigures(input: WorksheetInput): string {
 }
 
 function renderOverview(input: WorksheetInput, { isPictureSmall, density }: TableLayout): string {
-  const picture = input.hasPicture
-    ? `<img alt="The design" src="${createPictureUri(input.picture)}">`
-    : '<figcaption>This file has no picture.</figcaption>';
+  const picture = input.picture.isBlank
+    ? '<figcaption>This file has no picture to show.</figcaption>'
+    : `<img alt="The design" src="${createPictureUri(input.picture)}">`;
   return `<div class="overview ${density}${isPictureSmall ? ' small' : ''}">
 <figure>${picture}</figure>${renderFigures(input)}</div>`;
 }

@@ -28,7 +28,7 @@ const ASSUMED_COLORS_NOTE = 'Assumed colors are guesses: the file doesn’t stor
 
 function useWorksheetLoader(printout: Printout | null): Loader<PrintDocument> | null {
   const { printer } = useServices();
-  const { design, content, threads, pattern } = useOpenDesign();
+  const { design, threads, pattern } = useOpenDesign();
   const { fileName, metadata, stitchCount } = design;
   const baseName = getDisplayBaseName(design);
 
@@ -41,14 +41,13 @@ function useWorksheetLoader(printout: Printout | null): Loader<PrintDocument> | 
         metadata,
         stitchCount,
         estimate: pattern && estimateSewing(pattern),
-        hasPicture: content.kind === 'stitches' || content.imageBytes !== null,
         rows: createWorksheetRows(threads),
         footnotes: threads.some(hasAssumedColor) ? [ASSUMED_COLORS_NOTE] : [],
       });
       const createPdf = () => printer.createPdf(worksheet.html, getPageSize(printout.paperSize));
       return { ...worksheet, baseName, createPdf };
     };
-  }, [printout, printer, content, threads, pattern, fileName, metadata, stitchCount, baseName]);
+  }, [printout, printer, threads, pattern, fileName, metadata, stitchCount, baseName]);
 }
 
 function useTemplateLoader(printout: Printout | null): Loader<PrintDocument> | null {

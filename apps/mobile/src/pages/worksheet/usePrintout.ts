@@ -1,6 +1,7 @@
 import { formatExcess, type HoopFitResult } from '@tambour/hoops';
 import type { Units } from '@tambour/pattern';
-import type { Printout } from '@tambour/worksheet';
+import type { Renderer, RenderSource } from '@tambour/renderer';
+import type { Printout, PrintoutPicture } from '@tambour/worksheet';
 import { useCallback } from 'react';
 
 import { useRenderer } from '../../contexts/RendererContext';
@@ -15,6 +16,21 @@ import { useAsyncValue, type AsyncValue } from './useAsyncValue';
 function describeVerdict(result: HoopFitResult, units: Units): string {
   if (result.verdict === 'exceeds') return `exceeds by ${formatExcess(result, units)}`;
   return result.verdict === 'fits' ? 'fits' : "fit can't be confirmed";
+}
+
+/** An embedded picture that cannot be decoded leaves the rest of the worksheet usable. */
+async function renderPicture(
+  renderer: Renderer,
+  source: RenderSource,
+  signal: AbortSignal,
+): Promise<PrintoutPicture> {
+  const isBlank = source.kind === 'picture' && source.imageBytes === null;
+  try {
+    return { ...(await renderer.renderBoundsJpeg({ source, signal })), isBlank };
+  } catch (error) {
+    if (source.kind === 'stitches' || isBlank || signal.aborted) throw error;
+    return renderPicture(renderer, { ...source, imageBytes: null }, signal);
+  }
 }
 
 /** The open design's picture, fonts and facts, which the worksheet and the template share. */
@@ -34,7 +50,7 @@ export function usePrintout(): AsyncValue<Printout> {
   const loadPrintout = useCallback(
     async (signal: AbortSignal): Promise<Printout> => {
       const [picture, title, regular, bold] = await Promise.all([
-        renderer.renderBoundsJpeg({ source: renderSource, signal }),
+        renderPicture(renderer, renderSource, signal),
         services.readAsset(FONT_ASSETS['Fraunces-SemiBold']),
         services.readAsset(FONT_ASSETS['Inter-Regular']),
         services.readAsset(FONT_ASSETS['Inter-SemiBold']),
