@@ -1,8 +1,7 @@
 import { useCallback } from 'react';
 
-import { showMessage } from '../components/messages/showMessage';
+import { showUndoMessage } from '../components/messages/showUndoMessage';
 import { useLibraryStore } from '../contexts/StoreContext';
-import { UNDO_DURATION_MS } from '../stores/libraryStore';
 
 /** Deletes at once and offers Undo. The function returns false when the write failed. */
 export function useDeleteDesign(): (designId: string) => boolean {
@@ -11,11 +10,7 @@ export function useDeleteDesign(): (designId: string) => boolean {
   return useCallback(
     (designId) => {
       if (!deleteDesign(designId)) return false;
-      showMessage({
-        text: 'Design deleted.',
-        durationMs: UNDO_DURATION_MS,
-        action: { label: 'Undo', onPress: () => restoreDesign(designId) },
-      });
+      showUndoMessage('Design deleted.', () => restoreDesign(designId));
       return true;
     },
     [deleteDesign, restoreDesign],

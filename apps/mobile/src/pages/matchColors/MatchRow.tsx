@@ -43,17 +43,17 @@ export function MatchRow(props: MatchRowProps): ReactElement {
         }
       />
       <View style={styles.text}>
-        <View style={styles.titleLine}>
-          <Text variant="bodyStrong" style={styles.title}>
-            {title}
-          </Text>
-          {warnings.map((warning) => (
-            <Tag key={warning} label={warning} tone="warning" />
-          ))}
-        </View>
+        <Text variant="bodyStrong">{title}</Text>
         <Text variant="caption" color="textMuted">
           {subtitle}
         </Text>
+        {warnings.length > 0 && (
+          <View style={styles.tags}>
+            {warnings.map((warning) => (
+              <Tag key={warning} label={warning} tone="warning" />
+            ))}
+          </View>
+        )}
       </View>
     </>
   );
@@ -116,12 +116,5 @@ const useStyles = createThemedStyles((colors) => ({
     borderColor: colors.controlBorder,
   },
   text: { flex: 1 },
-  titleLine: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    columnGap: spacing.sm,
-    rowGap: 2,
-  },
-  title: { flexShrink: 1 },
+  tags: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.xs, marginTop: spacing.xs },
 }));

@@ -1,6 +1,6 @@
 import { addQuarterTurn } from '@tambour/pattern';
 
-import { showMessage } from '../../components/messages/showMessage';
+import { showUndoMessage } from '../../components/messages/showUndoMessage';
 import { useLibraryStore } from '../../contexts/StoreContext';
 import { useOpenDesign } from '../../designs/useOpenDesign';
 
@@ -10,9 +10,6 @@ export function useRotateDesign(): () => void {
   const updateDesign = useLibraryStore((state) => state.updateDesign);
   return () => {
     if (!updateDesign(id, { rotationDegrees: addQuarterTurn(rotationDegrees) })) return;
-    showMessage({
-      text: 'Turned 90° clockwise.',
-      action: { label: 'Undo', onPress: () => updateDesign(id, { rotationDegrees }) },
-    });
+    showUndoMessage('Turned 90° clockwise.', () => updateDesign(id, { rotationDegrees }));
   };
 }
