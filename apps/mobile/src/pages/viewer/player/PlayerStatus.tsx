@@ -1,6 +1,6 @@
 import { formatCount } from '@tambour/pattern';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useStore } from 'zustand';
 
 import { Text } from '../../../components/Text';
@@ -21,17 +21,26 @@ interface PlayerStatusProps {
   threads: readonly DesignThread[];
 }
 
-/** `Thread 7 of 7 · 0870 Muslin`. A machine function or a stop is a step, not a new thread. */
-function formatStep(threads: readonly DesignThread[], index: number): string {
+/** In a narrower window, measured at the default text size, the name needs the noun's space. */
+const MIN_FULL_LABEL_WIDTH = 360;
+
+/** A machine function or a stop is a step, not a new thread. */
+function describeBlock(
+  threads: readonly DesignThread[],
+  index: number,
+): { noun: string; name: string } {
   const thread = getEffectiveThread(threads[index]);
-  const position = `${index + 1} of ${threads.length}`;
-  if (thread.machineFunction) return `Step ${position} · ${formatThreadName(thread)}`;
-  if (isStopThread(threads, index)) return `Step ${position} · Stop, same thread`;
-  return `Thread ${position} · ${formatThreadName(thread)}`;
+  if (thread.machineFunction) return { noun: 'Step', name: formatThreadName(thread) };
+  if (isStopThread(threads, index)) return { noun: 'Step', name: 'Stop, same thread' };
+  return { noun: 'Thread', name: formatThreadName(thread) };
 }
 
 export function PlayerStatus({ playback, threads }: PlayerStatusProps): ReactElement {
   const { pattern, blockIndex, stitchNumber } = useStore(playback);
+  const { width, fontScale } = useWindowDimensions();
+  const isCompact = width / Math.min(fontScale, MAX_BAR_FONT_SCALE) < MIN_FULL_LABEL_WIDTH;
+  const { noun, name } = describeBlock(threads, blockIndex);
+  const blockLabel = `${blockIndex + 1} of ${threads.length} · ${name}`;
   // Single lines keep the panel's height, and so the canvas's size, constant during playback.
   const lineProps = { numberOfLines: 1, maxFontSizeMultiplier: MAX_BAR_FONT_SCALE };
   return (
@@ -39,7 +48,7 @@ export function PlayerStatus({ playback, threads }: PlayerStatusProps): ReactEle
       <ThreadSwatch hex={getThreadHex(threads[blockIndex])} />
       <View style={styles.text}>
         <Text variant="bodyStrong" {...lineProps}>
-          {formatStep(threads, blockIndex)}
+          {isCompact ? blockLabel : `${noun} ${blockLabel}`}
         </Text>
         <Text variant="caption" color="textMuted" isTabular {...lineProps}>
           {`Stitch ${formatCount(stitchNumber)} of ${formatCount(pattern.stitchCount)}`}
