@@ -50,7 +50,7 @@ export function IframeHtmlPreview({ html, accessibilityLabel }: HtmlPreviewProps
       {width > 0 && (
         <iframe
           title={accessibilityLabel}
-          sandbox=""
+          sandbox="allow-same-origin"
           srcDoc={html}
           style={{
             position: 'absolute',

@@ -1,7 +1,9 @@
 import fontkit from '@pdf-lib/fontkit';
 import { convertHexToRgb } from '@tambour/pattern';
+// The package's main build. Metro fails to load the tslib that its ES module build imports.
 import {
   clip,
+  Duplex,
   endPath,
   PDFDocument,
   popGraphicsState,
@@ -9,12 +11,11 @@ import {
   pushGraphicsState,
   rectangle,
   rgb,
-  Duplex,
   type Color,
   type PDFFont,
   type PDFImage,
   type PDFPage,
-} from 'pdf-lib';
+} from 'pdf-lib/cjs';
 
 import { getPageSize } from '../paper';
 import type { Printout } from '../printout';

@@ -79,6 +79,6 @@ export function DocumentActions({
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.md },
-  button: { flexGrow: 1, minWidth: '40%' },
+  row: { flexDirection: 'row', gap: spacing.md },
+  button: { flex: 1, paddingHorizontal: spacing.sm },
 });

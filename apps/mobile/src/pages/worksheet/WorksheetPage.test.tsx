@@ -10,7 +10,7 @@ import {
   pressControl,
 } from '../../../../../dev/testing/appDriver';
 import { createDamagedFile, createDesignFile } from '../../../../../dev/testing/designFixtures';
-import { getHoopRowName } from '../../../../../dev/testing/hoopDriver';
+import { chooseHoop } from '../../../../../dev/testing/hoopDriver';
 import { extractBodyText, extractRowTexts } from '../../../../../dev/testing/printoutFixtures';
 import { buildEmb } from '../../../../../packages/formats/src/reading/testing/buildEmb';
 
@@ -31,9 +31,7 @@ async function openWorksheet(file = createDesignFile('rose.pes'), services = cre
 
 async function openWorksheetWithHoop(file, hoopLabel) {
   await openInViewer(await launchApp(), file);
-  await pressButton('Hoop');
-  await pressControl('radio', getHoopRowName(hoopLabel));
-  await pressButton('Done');
+  await chooseHoop(hoopLabel);
   await pressButton('Worksheet');
   return extractBodyText(await findPreviewHtml());
 }
