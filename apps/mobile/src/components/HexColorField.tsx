@@ -7,7 +7,7 @@ import { radius } from '../theme/metrics';
 import { TextField } from './TextField';
 
 const HEX_PREFIX_PATTERN = /^#?[0-9a-f]{0,6}$/i;
-const INVALID_HEX_MESSAGE = 'Enter 3 or 6 characters from 0–9 and A–F, like #1F7A8C.';
+const INVALID_HEX_MESSAGE = 'Enter 3 or 6 characters, from 0–9 and A–F.';
 
 interface HexColorFieldProps {
   label: string;

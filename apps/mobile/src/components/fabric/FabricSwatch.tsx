@@ -44,7 +44,7 @@ export function FabricSwatch({ preset, isSelected, onPress }: FabricSwatchProps)
           )}
           {isSelected && (
             <View style={styles.badge}>
-              <Icon icon={Check} color="onAccent" size={18} />
+              <Icon icon={Check} color="accent" size={18} />
             </View>
           )}
         </View>
@@ -78,5 +78,5 @@ const useStyles = createThemedStyles((colors) => ({
     borderColor: colors.border,
     borderRadius: radius.banner,
   },
-  badge: { padding: spacing.xs, borderRadius: radius.pill, backgroundColor: colors.accent },
+  badge: { padding: spacing.xs, borderRadius: radius.pill, backgroundColor: colors.surface },
 }));

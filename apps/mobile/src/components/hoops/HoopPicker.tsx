@@ -18,7 +18,7 @@ import { groupHoopsByBrand } from './groupHoopsByBrand';
 import { HoopRow } from './HoopRow';
 
 /** The space left above the selected row, which shows its section title or its neighbor. */
-const SELECTED_ROW_MARGIN = 108;
+const SELECTED_ROW_MARGIN = 120;
 
 interface HoopPickerProps {
   selectedHoopId: string | null;

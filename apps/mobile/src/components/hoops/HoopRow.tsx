@@ -34,7 +34,7 @@ export function HoopRow({
     <ListRow
       {...rowProps}
       title={hoop.label}
-      subtitle={[size, isBrandShown && hoop.brand, note].filter(Boolean).join(' · ')}
+      subtitle={[size, isBrandShown && hoop.brand, note].filter(Boolean).join('\n')}
       accessibilityLabel={[hoop.label, hoop.brand, size, note, verdict?.label]
         .filter(Boolean)
         .join(', ')}

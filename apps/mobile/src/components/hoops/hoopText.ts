@@ -9,3 +9,8 @@ export function formatHoopLength(lengthMm: number, units: Units): string {
 export function formatHoopSize({ widthMm, heightMm }: SizeMm, units: Units): string {
   return `${formatHoopLength(widthMm, units)} × ${formatHoopLength(heightMm, units)} ${units}`;
 }
+
+/** Keeps a measurement such as `40 × 0 mm` on one line of a wrapping sentence. */
+export function preventLineBreaks(text: string): string {
+  return text.replace(/ /g, '\u00A0');
+}

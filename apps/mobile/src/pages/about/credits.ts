@@ -41,13 +41,13 @@ export const CREDIT_GROUPS: readonly CreditGroup[] = [
       {
         name: 'The Fraunces Project Authors',
         usage: 'The Fraunces typeface',
-        license: 'SIL Open Font License 1.1',
+        license: 'SIL Open Font License',
         url: 'https://github.com/undercasetype/Fraunces',
       },
       {
         name: 'The Inter Project Authors',
         usage: 'The Inter typeface',
-        license: 'SIL Open Font License 1.1',
+        license: 'SIL Open Font License',
         url: 'https://github.com/rsms/inter',
       },
       { name: 'Lucide contributors', usage: 'Icons', license: 'ISC', url: 'https://lucide.dev' },

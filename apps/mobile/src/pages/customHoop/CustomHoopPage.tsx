@@ -60,7 +60,7 @@ export function CustomHoopPage({ route }: PageProps<'CustomHoop'>): ReactElement
           value={draft.label}
           onChangeText={(text) => updateDraft({ label: text })}
           errorMessage={areErrorsShown && label === '' ? 'Enter a name.' : null}
-          placeholder="Such as Magnetic hoop"
+          placeholder="Magnetic hoop"
           maxLength={MAX_LABEL_LENGTH}
           returnKeyType="done"
         />

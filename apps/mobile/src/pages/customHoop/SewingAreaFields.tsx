@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Banner } from '../../components/Banner';
-import { formatHoopSize } from '../../components/hoops/hoopText';
+import { formatHoopSize, preventLineBreaks } from '../../components/hoops/hoopText';
 import { SegmentedControl } from '../../components/SegmentedControl';
 import { Text } from '../../components/Text';
 import { TextField } from '../../components/TextField';
@@ -41,7 +41,7 @@ export function SewingAreaFields(props: SewingAreaFieldsProps): ReactElement {
           Sewing area, from your manual
         </Text>
         <Text variant="caption" color="textMuted">
-          It is smaller than the hoop’s frame.
+          It is smaller than the frame of the hoop.
         </Text>
       </View>
       <SegmentedControl
@@ -71,7 +71,7 @@ export function SewingAreaFields(props: SewingAreaFieldsProps): ReactElement {
       {suggestedSize && (
         <Banner
           tone="warning"
-          title={`Hoops sold as this size usually sew ${formatHoopSize(suggestedSize, units)}`}
+          title={`Hoops sold as this size usually sew ${preventLineBreaks(formatHoopSize(suggestedSize, units))}`}
           description="Your machine goes by the real sewing area, not the name on the box."
           action={{
             label: `Use ${formatHoopSize(suggestedSize, units)}`,

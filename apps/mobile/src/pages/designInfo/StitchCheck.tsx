@@ -32,7 +32,7 @@ export function StitchCheck({ pattern }: { pattern: StitchPattern }): ReactEleme
       <Card>
         <ListRow
           title={isAnalyzing ? 'Checking the stitches…' : 'Check the stitches'}
-          subtitle="Finds dense spots, long and tiny stitches"
+          subtitle="Dense spots, long and tiny stitches"
           isTitleStrong
           kind={isAnalyzing ? 'plain' : 'link'}
           leading={
@@ -52,10 +52,7 @@ export function StitchCheck({ pattern }: { pattern: StitchPattern }): ReactEleme
   return (
     <View aria-live="polite">
       {findings.some(({ count }) => count > 0) ? (
-        <Section
-          title="Stitch check"
-          note="These are places to watch. Many good designs have a few."
-        >
+        <Section title="Stitch check" note="Many good designs have a few of these.">
           {findings.map((finding) => (
             <FindingRow key={finding.title} finding={finding} onShow={() => showFinding(finding)} />
           ))}

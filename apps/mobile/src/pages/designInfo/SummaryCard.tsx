@@ -7,7 +7,7 @@ import {
   formatThreadLength,
 } from '@tambour/pattern';
 import { useMemo, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Card } from '../../components/Card';
 import { DesignThumbnail } from '../../components/DesignThumbnail';
@@ -18,6 +18,8 @@ import { spacing } from '../../theme/metrics';
 import { formatByteSize } from './formatByteSize';
 
 const THUMBNAIL_SIZE = 72;
+/** Below this window width, at the normal text size, the figures stand in two columns. */
+const MIN_SINGLE_ROW_WIDTH = 375;
 
 /** The size, counts and estimates. A preview-only design shows only what its file declares. */
 export function SummaryCard(): ReactElement {
@@ -63,8 +65,14 @@ export function SummaryCard(): ReactElement {
 }
 
 function Figure({ label, value }: { label: string; value: string }): ReactElement {
+  const { width, fontScale } = useWindowDimensions();
+  const isNarrow = width / fontScale < MIN_SINGLE_ROW_WIDTH;
   return (
-    <View accessible aria-label={`${label}: ${value}`} style={styles.figure}>
+    <View
+      accessible
+      aria-label={`${label}: ${value}`}
+      style={[styles.figure, isNarrow && styles.halfRow]}
+    >
       <Text variant="figure">{value}</Text>
       <Text variant="caption" color="textMuted">
         {label}
@@ -91,4 +99,5 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.md,
   },
   figure: { maxWidth: '100%' },
+  halfRow: { minWidth: '46%' },
 });

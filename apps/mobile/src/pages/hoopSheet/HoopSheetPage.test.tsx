@@ -63,7 +63,7 @@ it('scrolls to the chosen hoop when it opens', async () => {
   await chooseHoop('Maxi');
   await pressButton('Hoop');
 
-  await fireEvent(getHoopRow('Maxi'), 'layout', { nativeEvent: { layout: { y: 1108 } } });
+  await fireEvent(getHoopRow('Maxi'), 'layout', { nativeEvent: { layout: { y: 1120 } } });
 
   expect(ScrollView.prototype.scrollTo).toHaveBeenLastCalledWith({ y: 1000, animated: false });
 });

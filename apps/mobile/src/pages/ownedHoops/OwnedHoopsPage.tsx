@@ -30,7 +30,7 @@ export function OwnedHoopsPage({ navigation }: PageProps<'OwnedHoops'>): ReactEl
       }
     >
       <ScrollContent>
-        <PageIntroduction text="Check the hoops you own. They come first when you choose a hoop, and the Library can show just the designs that fit them." />
+        <PageIntroduction text="Check the hoops you own. They are listed first, and the Library can show what fits them." />
         {customHoops.length > 0 && (
           <Section title="Custom hoops">
             {customHoops.map((hoop) => (

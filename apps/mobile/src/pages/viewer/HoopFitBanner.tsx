@@ -2,6 +2,7 @@ import { formatExcess, getFitAdvice, type FitAdvice } from '@tambour/hoops';
 import type { ReactElement } from 'react';
 
 import { Banner, type BannerAction } from '../../components/Banner';
+import { preventLineBreaks } from '../../components/hoops/hoopText';
 import { useHoopStore, useLibraryStore, useSettings } from '../../contexts/StoreContext';
 import { useHoopFit } from '../../designs/useHoopFit';
 import { useOpenDesign } from '../../designs/useOpenDesign';
@@ -37,7 +38,7 @@ export function HoopFitBanner({ isCompact }: { isCompact: boolean }): ReactEleme
     );
   }
 
-  const title = `Design exceeds hoop by ${formatExcess(result, units)}`;
+  const title = `Design exceeds hoop by ${preventLineBreaks(formatExcess(result, units))}`;
   // Advice would rest on the partial size of a damaged design.
   if (isDamaged) return <Banner tone="error" title={title} />;
 
@@ -71,8 +72,13 @@ function describeAdvice(
 ): string {
   if (fitsWhenRotated) return 'Fits if turned 90°.';
   const hoop = smallestBrandHoop ?? smallestOwnedHoop;
-  if (hoop) return `Needs ${VOWEL_SOUND_PATTERN.test(hoop.label) ? 'an' : 'a'} ${hoop.label} hoop.`;
-  return brand === CUSTOM_HOOP_BRAND
-    ? 'Needs a larger hoop.'
-    : `Too big for every ${brand} hoop in the list.`;
+  if (hoop === null) {
+    return brand === CUSTOM_HOOP_BRAND
+      ? 'Needs a larger hoop.'
+      : `Too big for every ${brand} hoop in the list.`;
+  }
+  const requirement = `Needs ${VOWEL_SOUND_PATTERN.test(hoop.label) ? 'an' : 'a'} ${hoop.label} hoop.`;
+  return smallestOwnedHoop && smallestOwnedHoop.id !== hoop.id
+    ? `${requirement} Your ${smallestOwnedHoop.label} works too.`
+    : requirement;
 }

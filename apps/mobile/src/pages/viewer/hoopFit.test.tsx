@@ -154,6 +154,7 @@ describe('advice', () => {
     await openInViewer(services, OVERSIZE_FILE);
     await chooseHoop('4 × 4 in');
 
+    expect(screen.getByText('Needs a 6 × 6 in hoop. Your 6 × 10 in works too.')).toBeOnTheScreen();
     await pressButton('Use my 6 × 10 in');
 
     expect(screen.getByText('Fits 6 × 10 in')).toBeOnTheScreen();
