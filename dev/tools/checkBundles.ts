@@ -4,7 +4,7 @@ import { mkdtempSync, readdirSync, readFileSync, rmSync, statSync } from 'node:f
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 
-import { findForbiddenModules } from './findForbiddenModules';
+import { findForbiddenModules, listSources } from './findForbiddenModules';
 
 const APP_DIRECTORY = path.join(__dirname, '../../apps/mobile');
 const PLATFORMS = ['ios', 'android'];
@@ -31,11 +31,13 @@ function checkBundle(outputDirectory: string, platform: string): void {
   const bundlePaths = readdirSync(bundleDirectory)
     .filter((name) => name.endsWith('.js'))
     .map((name) => path.join(bundleDirectory, name));
-  const sources = bundlePaths.flatMap(
-    (bundlePath): string[] => JSON.parse(readFileSync(`${bundlePath}.map`, 'utf8')).sources,
+  const sources = bundlePaths.flatMap((bundlePath) =>
+    listSources(JSON.parse(readFileSync(`${bundlePath}.map`, 'utf8'))),
   );
   if (!sources.includes(EXPECTED_MODULE)) {
-    throw new Error(`The ${platform} source map does not list ${EXPECTED_MODULE}.`);
+    throw new Error(
+      `The ${platform} source map does not list ${EXPECTED_MODULE}; its last source is ${sources.at(-1)}.`,
+    );
   }
 
   const byteSize = bundlePaths.reduce((sum, bundlePath) => sum + statSync(bundlePath).size, 0);

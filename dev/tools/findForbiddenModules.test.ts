@@ -1,4 +1,4 @@
-import { findForbiddenModules } from './findForbiddenModules';
+import { findForbiddenModules, listSources } from './findForbiddenModules';
 
 test.each([
   '/dev/fakes/FakeFileStore.ts',
@@ -15,4 +15,10 @@ test.each([
   '/node_modules/expo/src/dev/index.ts',
 ])('%s is allowed', (source) => {
   expect(findForbiddenModules([source])).toEqual([]);
+});
+
+test('an index map lists the sources of all its sections', () => {
+  const sections = [{ map: { sources: ['/a.ts'] } }, { map: { sources: ['/b.ts'] } }];
+
+  expect(listSources({ sections })).toEqual(['/a.ts', '/b.ts']);
 });

@@ -11,12 +11,13 @@ import { useHoopFit } from '../../designs/useHoopFit';
 import { useOpenDesign } from '../../designs/useOpenDesign';
 import { ExportButtons } from './ExportButtons';
 import { getExportFileName } from './exportFileName';
-import { listExportNotices } from './exportNotices';
+import { isProblemNotice, listExportNotices } from './exportNotices';
 import { canUseMatchedThreads, getDefaultFormat, type ExportSource } from './exportPlan';
 import { FileNameField } from './FileNameField';
 import { FormatList } from './FormatList';
 import { MachineSection } from './MachineSection';
 import { NoticeList } from './NoticeList';
+import { NoticeSummary } from './NoticeSummary';
 import { OriginalFileCard } from './OriginalFileCard';
 import { SaveConflictDialog } from './SaveConflictDialog';
 import { useExportActions } from './useExportActions';
@@ -38,24 +39,28 @@ export function ExportForm({ source }: { source: ExportSource }): ReactElement {
   const isDamaged = design.parseState === 'damaged';
   const fileName = getExportFileName(typedName, format.extension, isDamaged);
   const notices = plan ? listExportNotices(plan, { units, isDamaged, hoopFitResult }) : [];
+  const problems = notices.filter(isProblemNotice);
 
   return (
     <Screen
       title="Export"
       footer={
-        <ExportButtons
-          formatLabel={format.label}
-          plan={isPending ? null : plan}
-          fileName={fileName}
-          isDamaged={isDamaged}
-          actions={actions}
-        />
+        <>
+          <NoticeSummary notices={problems} />
+          <ExportButtons
+            formatLabel={format.label}
+            plan={isPending ? null : plan}
+            fileName={fileName}
+            isDamaged={isDamaged}
+            actions={actions}
+          />
+        </>
       }
     >
       <ScrollContent>
         <FormatList
           selectedFormat={format}
-          warningCount={notices.filter(({ tone }) => tone === 'error' || tone === 'warning').length}
+          warningCount={problems.length}
           onSelect={setChosenFormat}
         />
         <NoticeList notices={notices} onSelectFormat={setChosenFormat} />

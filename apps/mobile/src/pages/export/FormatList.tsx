@@ -33,7 +33,9 @@ export function FormatList({
   const [initialFormat] = useState(selectedFormat);
   const [isExpanded, setIsExpanded] = useState(false);
   const isShown = (format: ExportFormat): boolean =>
-    isExpanded || format === initialFormat || !UNCOMMON_FORMAT_LABELS.includes(format.label);
+    isExpanded ||
+    [initialFormat, selectedFormat].includes(format) ||
+    !UNCOMMON_FORMAT_LABELS.includes(format.label);
   const hiddenLabels = EXPORT_FORMATS.filter((row) => !isShown(row)).map(({ label }) => label);
 
   return (
@@ -98,7 +100,13 @@ const useStyles = createThemedStyles((colors) => ({
   },
   selected: { backgroundColor: colors.accentSurface },
   pressed: { backgroundColor: colors.surfacePressed },
-  text: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 12 },
+  text: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: spacing.md,
+  },
   label: { minWidth: 48 },
   machines: { flexGrow: 1, flexShrink: 1, flexBasis: 120 },
 }));

@@ -60,6 +60,10 @@ export function listExportNotices(
   return notices.filter((notice) => notice !== false);
 }
 
+export function isProblemNotice({ tone }: ExportNotice): boolean {
+  return tone === 'error' || tone === 'warning';
+}
+
 function isTextWarning(warning: ExportWarning): warning is TextWarning {
   return TEXT_WARNING_KINDS.some((kind) => kind === warning.kind);
 }
@@ -76,7 +80,7 @@ function describeSewingWarning(warning: SewingWarning, label: string, units: Uni
       return {
         ...createWarning(
           `Your machine may refuse a ${label} this large`,
-          `A ${label} file names its hoop, and Tambour knows none over ${formatLimitLength(warning.maxSideMm, units)} a side. Large-hoop machines usually read DST too.`,
+          `Tambour knows no ${label} hoop over ${formatLimitLength(warning.maxSideMm, units)} a side. DST is safer.`,
         ),
         alternativeFormatLabel: 'DST',
       };
