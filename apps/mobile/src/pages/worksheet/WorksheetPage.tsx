@@ -4,6 +4,7 @@ import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native'
 import { Banner } from '../../components/Banner';
 import { Screen } from '../../components/screen/Screen';
 import { SegmentedControl } from '../../components/SegmentedControl';
+import { Text } from '../../components/Text';
 import { useSettings } from '../../contexts/StoreContext';
 import { useOpenDesign } from '../../designs/useOpenDesign';
 import { READABLE_COLUMN, spacing } from '../../theme/metrics';
@@ -12,6 +13,11 @@ import { describeUnavailableTemplate } from './describeUnavailableTemplate';
 import { DocumentActions } from './DocumentActions';
 import { DocumentPreview } from './DocumentPreview';
 import { usePrintDocument, type DocumentKind } from './usePrintDocument';
+
+const KIND_DESCRIPTIONS: Record<DocumentKind, string> = {
+  summary: 'The design, its size and its threads in sewing order, to keep beside your machine.',
+  template: 'Lay it on your fabric to place the design, then mark the center at the crosshair.',
+};
 
 export function WorksheetPage(): ReactElement {
   const [kind, setKind] = useState<DocumentKind>('summary');
@@ -56,7 +62,10 @@ export function WorksheetPage(): ReactElement {
         {isLandscape ? (
           <View style={[styles.sidePanel, { width: sidePanelWidth }]}>
             {kindControl}
-            <ScrollView>{notice}</ScrollView>
+            <ScrollView contentContainerStyle={styles.sideContent}>
+              {notice}
+              <Text color="textMuted">{KIND_DESCRIPTIONS[kind]}</Text>
+            </ScrollView>
             {actions}
           </View>
         ) : (
@@ -76,6 +85,7 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row' },
   centered: { alignSelf: 'center' },
   sidePanel: { gap: spacing.md, padding: spacing.lg },
+  sideContent: { gap: spacing.md },
   notice: { flexGrow: 0, maxHeight: '35%' },
   noticeContent: { ...READABLE_COLUMN, paddingHorizontal: spacing.lg, paddingBottom: spacing.md },
 });
