@@ -7,7 +7,7 @@ import {
   getRegionRectMm,
   getSquareSideMm,
 } from './region';
-import { renderRegionPng } from './renderPng';
+import { encodeRegion } from './encodeRegion';
 import { RenderQueue, type RenderJobOptions } from './renderQueue';
 import { getSourceSizeMm, type RenderSource } from './renderSource';
 import { Scene } from './scene/scene';
@@ -63,7 +63,7 @@ export function createRenderer(createSurface: () => SkSurface): Renderer {
       function* (surface) {
         const region = createDesignRegion(getSourceSizeMm(source), surface.width());
         const { width: widthMm, height: heightMm } = getRegionRectMm(region);
-        const bytes = yield* renderRegionPng(surface, region, source, null, format);
+        const bytes = yield* encodeRegion(surface, region, source, null, format);
         return { bytes, widthMm, heightMm };
       },
       { priority: 'interactive', signal },
@@ -75,7 +75,7 @@ export function createRenderer(createSurface: () => SkSurface): Renderer {
       queue.enqueue((surface) => {
         const sideMm = getSquareSideMm(getSourceSizeMm(source));
         const region = createSquareRegion(surface, sizePx, sideMm);
-        return renderRegionPng(surface, region, source, fabricHex);
+        return encodeRegion(surface, region, source, fabricHex);
       }, options),
 
     renderBoundsPng: async (request) => {
@@ -92,7 +92,7 @@ export function createRenderer(createSurface: () => SkSurface): Renderer {
       queue.enqueue(
         (surface) => {
           const region = createSquareRegion(surface, sizePx, SWATCH_SIDE_MM);
-          return renderRegionPng(surface, region, null, fabricHex);
+          return encodeRegion(surface, region, null, fabricHex);
         },
         { priority: 'interactive' },
       ),

@@ -48,13 +48,15 @@ export function DesignLayers(props: DesignLayersProps): ReactElement {
     useSceneFrame(sceneInput);
   useEffect(() => onProgress({ status, progress }), [onProgress, status, progress]);
 
+  // A partial overview would cover the thumbnail's outlines with the fills that are sewn first.
+  if (status === 'building' && placeholderUri !== null) {
+    const sideMm = getSquareSideMm(getSourceSizeMm(sceneInput.source));
+    return <PlaceholderLayer uri={placeholderUri} sideMm={sideMm} />;
+  }
+
   const viewportRect = viewport ? getRegionRectMm(viewport.cachedImage.region) : undefined;
-  const sideMm = getSquareSideMm(getSourceSizeMm(sceneInput.source));
   return (
     <>
-      {status === 'building' && placeholderUri !== null && (
-        <PlaceholderLayer uri={placeholderUri} sideMm={sideMm} />
-      )}
       <CachedImage regionImage={shadow} />
       <Group clip={viewportRect} invertClip>
         <StitchLayer {...overview} />

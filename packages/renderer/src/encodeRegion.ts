@@ -36,7 +36,7 @@ function* renderDesign(
 }
 
 /** Encodes the fabric, the drop shadow and the design. A null layer is left out; a JPEG lies on white. */
-export function* renderRegionPng(
+export function* encodeRegion(
   surface: SkSurface,
   region: Region,
   source: RenderSource | null,
