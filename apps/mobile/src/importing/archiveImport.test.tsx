@@ -86,6 +86,18 @@ it('names each failed entry and its reason after the import', async () => {
   expect(screen.getByText("This file isn't a supported embroidery format.")).toBeOnTheScreen();
 });
 
+it('says how many designs were already in the Library', async () => {
+  const services = await launchApp();
+  await addToLibrary(services, ROSE);
+  await pickFiles(services, FLOWERS);
+
+  await pressButton('Add 2 designs');
+
+  expect(
+    await screen.findByText('Added 1 design to your Library. 1 design was already there.'),
+  ).toBeOnTheScreen();
+});
+
 it('names the entry of an archive whose only design is unreadable', async () => {
   await pickFiles(await launchApp(), createZipFile('rose.zip', [createTextFile('rose.pes')]));
 
@@ -147,7 +159,9 @@ it('completes the current design and stops on Cancel', async () => {
   await pressButton('Cancel');
   await resumeImports();
 
-  expect(await screen.findByText('Import stopped after 1 design.')).toBeOnTheScreen();
+  expect(
+    await screen.findByText('Import stopped. Added 1 design to your Library.'),
+  ).toBeOnTheScreen();
   expect(listLibraryNames()).toEqual(['tulip.pes']);
 });
 

@@ -1,3 +1,5 @@
+import { formatQuantity } from '@tambour/pattern';
+
 import type { ImportResult } from '../storage/importDesign';
 
 export interface ImportFailure {
@@ -27,7 +29,16 @@ export function mergeSummaries(first: ImportSummary, second: ImportSummary): Imp
   };
 }
 
-/** Files with identical bytes are one design. */
-export function countImportedDesigns({ results }: ImportSummary): number {
-  return new Set(results.map((result) => result.designId)).size;
+/** What the import did to the Library, for the user. Empty when it did nothing. */
+export function describeImportResults({ results, wasInterrupted }: ImportSummary): string {
+  const addedCount = results.filter((result) => !result.isDuplicate).length;
+  const duplicateCount = results.length - addedCount;
+  const duplicates = formatQuantity(duplicateCount, 'design was', 'designs were');
+  return [
+    wasInterrupted && 'Import stopped.',
+    addedCount > 0 && `Added ${formatQuantity(addedCount, 'design')} to your Library.`,
+    duplicateCount > 0 && `${duplicates} already ${addedCount > 0 ? 'there' : 'in your Library'}.`,
+  ]
+    .filter(Boolean)
+    .join(' ');
 }

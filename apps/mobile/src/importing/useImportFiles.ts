@@ -6,7 +6,7 @@ import { showMessage } from '../components/messages/showMessage';
 import { useStores } from '../contexts/StoreContext';
 import { showViewer } from '../navigation/showViewer';
 import type { IncomingFile } from '../types/services';
-import { countImportedDesigns } from './importSummary';
+import { describeImportResults } from './importSummary';
 import { presentArchivePage } from './presentArchivePage';
 
 type ImportFiles = (
@@ -31,7 +31,6 @@ export function useImportFiles(): ImportFiles {
       );
 
       const { results, failures, wasInterrupted } = summary;
-      const designQuantity = formatQuantity(countImportedDesigns(summary), 'design');
       const showLibrary = (): void => navigation.dispatch(StackActions.popTo('Library'));
       if (results.length === 0 && failures.length === 1 && failures[0].fileName === files[0].name) {
         showMessage({ tone: 'error', text: failures[0].reason });
@@ -39,14 +38,19 @@ export function useImportFiles(): ImportFiles {
         showLibrary();
         addFailedSummary(summary);
       } else if (wasInterrupted) {
-        showMessage({ text: `Import stopped after ${designQuantity}.` });
+        showMessage({ text: describeImportResults(summary) });
       } else if (results.length === 1 || options?.showsFirstDesign) {
         showViewer(navigation, results[0].designId);
         if (results[0].isDuplicate)
           showMessage({ text: 'This design is already in your Library.' });
       } else if (results.length > 1) {
         showLibrary();
-        showMessage({ text: `Opened ${designQuantity}.` });
+        const hasDuplicates = results.some((result) => result.isDuplicate);
+        showMessage({
+          text: hasDuplicates
+            ? describeImportResults(summary)
+            : `Opened ${formatQuantity(results.length, 'design')}.`,
+        });
       }
     },
     [imports, navigation],

@@ -1,6 +1,7 @@
-import { splitFileName, type ArchiveDesign, type ArchiveFile } from '@tambour/formats';
+import { splitFileName, type ArchiveDesign } from '@tambour/formats';
 import { formatSize } from '@tambour/pattern';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import Folder from 'lucide-react-native/icons/folder';
 import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 
@@ -14,15 +15,11 @@ import { PARSE_STATE_TAGS } from '../../designs/designText';
 import { getParseState } from '../../storage/parseSource';
 import { createThemedStyles } from '../../theme/createThemedStyles';
 import { MIN_TOUCH_SIZE, radius, spacing } from '../../theme/metrics';
-import type { FitLabel } from './archiveFit';
 import { ArchiveThumbnail } from './ArchiveThumbnail';
 import type { ArchiveThumbnails } from './archiveThumbnails';
+import type { DesignChoice } from './useDesignChoices';
 
-interface ArchiveDesignRowProps {
-  design: ArchiveDesign;
-  /** The file of the chosen format. */
-  file: ArchiveFile;
-  fit: FitLabel | null;
+interface ArchiveDesignRowProps extends DesignChoice {
   isSelected: boolean;
   thumbnails: ArchiveThumbnails;
   onToggle: (design: ArchiveDesign) => void;
@@ -32,11 +29,10 @@ interface ArchiveDesignRowProps {
 export const ArchiveDesignRow = memo(function ArchiveDesignRow(
   props: ArchiveDesignRowProps,
 ): ReactElement {
-  const { design, file, fit, isSelected } = props;
+  const { design, file, directory, fit, isSelected } = props;
   const styles = useStyles();
   const units = useSettingsStore((state) => state.settings.units);
-  const { directory, fileName } = file.entry;
-  const name = splitFileName(fileName).baseName;
+  const name = splitFileName(file.entry.fileName).baseName;
   const sizeText = formatSize(file.size, units);
   const formatLabel = file.formatId.toUpperCase();
   const stateTag = PARSE_STATE_TAGS[getParseState(file)];
@@ -62,9 +58,19 @@ export const ArchiveDesignRow = memo(function ArchiveDesignRow(
           <Text variant="bodyStrong" numberOfLines={2}>
             {name}
           </Text>
-          <Text variant="caption" color="textMuted">
-            {directory ? `${sizeText} · ${directory}` : sizeText}
-          </Text>
+          <View style={styles.details}>
+            <Text variant="caption" color="textMuted">
+              {sizeText}
+            </Text>
+            {directory !== '' && (
+              <View style={styles.directory}>
+                <Icon icon={Folder} color="textMuted" size={14} />
+                <Text variant="caption" color="textMuted" style={styles.directoryText}>
+                  {directory}
+                </Text>
+              </View>
+            )}
+          </View>
           <View style={styles.tags}>
             {!hasFormatChoice && <Tag label={formatLabel} />}
             {stateTag && <Tag {...stateTag} />}
@@ -109,6 +115,9 @@ const useStyles = createThemedStyles((colors) => ({
   },
   pressed: { backgroundColor: colors.surfacePressed },
   text: { flex: 1, gap: 2 },
+  details: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.md },
+  directory: { maxWidth: '100%', flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+  directoryText: { flexShrink: 1 },
   tags: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.xs },
   formats: {
     minHeight: MIN_TOUCH_SIZE,

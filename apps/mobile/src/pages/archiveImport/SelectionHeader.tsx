@@ -46,6 +46,7 @@ export function SelectionHeader(props: SelectionHeaderProps): ReactElement {
         <Banner
           tone="warning"
           title={failureTitle}
+          description="The designs below can be added."
           action={{ label: 'Show', onPress: () => setAreFailuresShown(true) }}
         />
       )}

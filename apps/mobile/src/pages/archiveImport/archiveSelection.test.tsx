@@ -56,6 +56,12 @@ it('lists one row per design and size, with its directory', async () => {
   ]);
 });
 
+it('leaves out a top directory that holds every design', async () => {
+  await openSelection([createDesignFile('Pack/4x4/rose.pes'), createDesignFile('Pack/tulip.dst')]);
+
+  expect(listRowLabels()).toEqual(['rose, 40.0 × 30.0 mm, PES, 4x4', 'tulip, 40.0 × 30.0 mm, DST']);
+});
+
 it('shows a thumbnail in each row', async () => {
   await openSelection(FLOWERS);
 

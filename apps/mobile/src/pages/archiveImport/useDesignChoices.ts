@@ -8,6 +8,7 @@ export interface DesignChoice {
   design: ArchiveDesign;
   /** The file of the chosen format. */
   file: ArchiveFile;
+  directory: string;
   fit: FitLabel | null;
 }
 
@@ -30,13 +31,15 @@ export function useDesignChoices({
   const [files, setFiles] = useState(() => designs.map(getPreferredFile));
   const [selectedIds, setSelectedIds] = useState(() => new Set(designs.map(({ id }) => id)));
 
+  const rootLength = useMemo(() => getRootDirectoryLength(designs), [designs]);
   const choices = useMemo(
     () =>
       designs.map((design) => {
         const file = files[design.id];
-        return { design, file, fit: describeFit(file, getFitOutline(file), hoops) };
+        const directory = file.entry.directory.slice(rootLength);
+        return { design, file, directory, fit: describeFit(file, getFitOutline(file), hoops) };
       }),
-    [designs, files, getFitOutline, hoops],
+    [designs, files, getFitOutline, hoops, rootLength],
   );
 
   const toggleDesign = useCallback(({ id }: ArchiveDesign) => {
@@ -60,4 +63,13 @@ export function useDesignChoices({
       setFiles(nextFiles);
     },
   };
+}
+
+/** The length of a top directory that wraps all others, with its slash: it tells no rows apart. */
+function getRootDirectoryLength(designs: readonly ArchiveDesign[]): number {
+  const directories = designs.flatMap(({ files }) =>
+    files.map(({ entry }) => `${entry.directory}/`),
+  );
+  const root = directories[0].slice(0, directories[0].indexOf('/') + 1);
+  return directories.every((directory) => directory.startsWith(root)) ? root.length : 0;
 }

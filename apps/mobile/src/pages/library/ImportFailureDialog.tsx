@@ -6,7 +6,7 @@ import type { ButtonProps } from '../../components/Button';
 import { Dialog } from '../../components/Dialog';
 import { ImportFailureList } from '../../components/ImportFailureList';
 import { useImportStore } from '../../contexts/StoreContext';
-import { countImportedDesigns } from '../../importing/importSummary';
+import { describeImportResults } from '../../importing/importSummary';
 import { showViewer } from '../../navigation/showViewer';
 
 /** Waits while another page covers the Library: iOS cannot present a modal from a detached view. */
@@ -17,18 +17,13 @@ export function ImportFailureDialog(): ReactElement | null {
   const closeDialog = useImportStore((state) => state.dismissFailedSummary);
   if (summary === null || !isFocused) return null;
 
-  const { results, failures, wasInterrupted } = summary;
-  const designCount = countImportedDesigns(summary);
-  const sentences = [
-    wasInterrupted && 'Import stopped.',
-    designCount > 0 && `Added ${formatQuantity(designCount, 'design')} to your Library.`,
-  ];
+  const { results, failures } = summary;
   const viewDesign = (): void => {
     closeDialog();
     showViewer(navigation, results[0].designId);
   };
   const actions: ButtonProps[] =
-    designCount === 1
+    results.length === 1
       ? [
           { label: 'View design', onPress: viewDesign },
           { label: 'OK', variant: 'plain', onPress: closeDialog },
@@ -38,7 +33,7 @@ export function ImportFailureDialog(): ReactElement | null {
   return (
     <Dialog
       title={`Couldn't open ${formatQuantity(failures.length, 'file')}`}
-      description={sentences.filter(Boolean).join(' ') || undefined}
+      description={describeImportResults(summary) || undefined}
       onDismiss={closeDialog}
       actions={actions}
     >
