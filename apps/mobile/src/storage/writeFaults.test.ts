@@ -1,3 +1,6 @@
+import { waitFor } from '@testing-library/react-native';
+
+import { createZipFile } from '../../../../dev/fixtures/archiveFixtures';
 import { injectWriteFault } from '../../../../dev/fakes/injectWriteFault';
 import { createDesignFile, createTextFile } from '../../../../dev/testing/designFixtures';
 import {
@@ -11,6 +14,7 @@ import { listThreads } from './threadRepository';
 
 const ROSE = createDesignFile('rose.dst', { threadHexes: ['#FF0000', '#00FF00'] });
 const TULIP = createDesignFile('tulip.pes', { widthMm: 60 });
+const DAISY = createDesignFile('daisy.pes', { widthMm: 50 });
 const ROSE_COLORS = createTextFile('rose.col', '2\r\n0,10,20,30\r\n1,40,50,60\r\n');
 const CHART_THREAD = {
   brand: 'Isacord',
@@ -28,8 +32,10 @@ const OPERATIONS = {
   import: (app) => importFiles(app, TULIP),
   'duplicate import with a color sidecar': (app) => importFiles(app, ROSE, ROSE_COLORS),
   delete: async (app) => {
+    jest.useFakeTimers();
     app.stores.library.getState().deleteDesign(getRoseId(app));
     await jest.runAllTimersAsync();
+    jest.useRealTimers();
   },
   rename: (app) =>
     app.stores.library.getState().updateDesign(getRoseId(app), { displayName: 'Rosa' }),
@@ -72,24 +78,36 @@ async function readStateAfterRestart(app) {
 }
 
 async function runOperation(app, operation) {
-  jest.setSystemTime(START_TIME);
   await operation(app);
   return readStateAfterRestart(app);
 }
 
+/** The state after a fault at each write in turn; the last run makes too few writes to reach its fault. */
+async function listFaultedStates(snapshot, mode, operation) {
+  const states = [];
+  for (let faultIndex = 0; ; faultIndex++) {
+    const app = await startHeadlessApp(snapshot);
+    const fault = injectWriteFault(app.services, mode, faultIndex);
+    states.push(await runOperation(app, operation));
+    if (!fault.hasFired()) return states;
+  }
+}
+
+async function importWholeArchive(app, files) {
+  const importing = importFiles(app, createZipFile('garden.zip', files));
+  const getSession = () => app.stores.imports.getState().archiveSession.getState();
+  await waitFor(() => expect(getSession().phase).toBe('selecting'));
+  const session = getSession();
+  session.submitSelection(session.designs.map(session.getPreferredFile));
+  await importing;
+}
+
 beforeEach(() => {
-  jest.useFakeTimers({
-    now: START_TIME,
-    advanceTimers: false,
-    doNotFake: ['setImmediate', 'queueMicrotask', 'nextTick'],
-  });
+  jest.spyOn(Date, 'now').mockReturnValue(START_TIME);
   jest.spyOn(console, 'warn').mockImplementation(() => undefined);
 });
 
-afterEach(() => {
-  jest.useRealTimers();
-  jest.restoreAllMocks();
-});
+afterEach(() => jest.restoreAllMocks());
 
 describe.each(['fail', 'kill'])('when one write is made to %s', (mode) => {
   it.each(Object.entries(OPERATIONS))(
@@ -100,14 +118,27 @@ describe.each(['fail', 'kill'])('when one write is made to %s', (mode) => {
       const stateAfter = await runOperation(await startHeadlessApp(snapshot), operation);
       expect(stateAfter).not.toEqual(stateBefore);
 
-      for (let faultIndex = 0; ; faultIndex++) {
-        const app = await startHeadlessApp(snapshot);
-        const fault = injectWriteFault(app.services, mode, faultIndex);
-        const state = await runOperation(app, operation);
-
+      for (const state of await listFaultedStates(snapshot, mode, operation)) {
         expect([stateBefore, stateAfter]).toContainEqual(state);
-        if (!fault.hasFired()) break;
       }
     },
   );
+
+  it('each design of a ZIP is wholly absent or wholly present after a restart', async () => {
+    const snapshot = await createInitialSnapshot();
+    // An archive is imported from its last design to its first.
+    const wholeStates = [];
+    for (const files of [[], [DAISY], [TULIP], [TULIP, DAISY]]) {
+      wholeStates.push(
+        await runOperation(await startHeadlessApp(snapshot), (app) => importFiles(app, ...files)),
+      );
+    }
+
+    const states = await listFaultedStates(snapshot, mode, (app) =>
+      importWholeArchive(app, [DAISY, TULIP]),
+    );
+
+    expect(states.at(-1)).toEqual(wholeStates.at(-1));
+    for (const state of states) expect(wholeStates).toContainEqual(state);
+  });
 });
