@@ -12,9 +12,10 @@ import { useServices } from '../../contexts/ServicesContext';
 import { useSettings } from '../../contexts/StoreContext';
 import { spacing } from '../../theme/metrics';
 import { MAX_BAR_FONT_SCALE } from '../../theme/typography';
-import { useWindowLayout } from '../../theme/useWindowLayout';
 import type { AsyncValue } from './useAsyncValue';
 import type { DocumentKind, PrintDocument } from './usePrintDocument';
+
+const MIN_LEGIBLE_PAGE_WIDTH = 280;
 
 const DOCUMENT_NAMES: Record<DocumentKind, string> = { summary: 'worksheet', template: 'template' };
 
@@ -51,17 +52,17 @@ interface PagesProps {
   printDocument: PrintDocument;
 }
 
-/** A phone shows the pages at full width, to keep them legible; a tablet shows one whole page. */
+/** Shows one whole page if that leaves it legible, and otherwise scrolls at full width. */
 function Pages({ documentName, printDocument }: PagesProps): ReactElement {
   const { html, pageCount, pageAspectRatio } = printDocument;
   const { HtmlPreview } = useServices();
   const { paperSize } = useSettings();
-  const { isTablet } = useWindowLayout();
   const [area, setArea] = useState({ width: 0, height: 0 });
   const [captionHeight, setCaptionHeight] = useState(0);
 
   const maxHeight = Math.max(area.height - captionHeight, 0);
-  const width = isTablet ? Math.min(area.width, maxHeight * pageAspectRatio) : area.width;
+  const wholePageWidth = Math.min(area.width, maxHeight * pageAspectRatio);
+  const width = wholePageWidth >= MIN_LEGIBLE_PAGE_WIDTH ? wholePageWidth : area.width;
   const height = Math.min(maxHeight, (width / pageAspectRatio) * pageCount);
 
   return (
