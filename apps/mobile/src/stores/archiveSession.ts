@@ -2,7 +2,7 @@ import {
   choosePreferredFile,
   createCheckpoint,
   getEntryLabel,
-  listMachines,
+  findMachine,
   readArchiveEntry,
   scanArchive,
   type ArchiveDesign,
@@ -58,7 +58,7 @@ export function createArchiveSession(
   const controller = new AbortController();
   const { signal } = controller;
   const fitOutlines = new Map<ArchiveEntry, FitOutline>();
-  const machine = listMachines().find(({ id }) => id === target.getSettings().machineBrand);
+  const machine = findMachine(target.getSettings().machineBrand);
   let resolveSelection: (files: ArchiveFile[]) => void;
   const selection = new Promise<ArchiveFile[]>((resolve) => (resolveSelection = resolve));
 

@@ -15,6 +15,10 @@ export function listMachines(): readonly Machine[] {
   return MACHINES;
 }
 
+export function findMachine(machineId: string | null): Machine | undefined {
+  return listMachines().find(({ id }) => id === machineId);
+}
+
 /** The first of the machine's formats that has a writer. */
 export function getPreferredExportFormatId(machine: Machine): FormatId {
   const formatId = machine.formatIds.find(isWritableFormatId);

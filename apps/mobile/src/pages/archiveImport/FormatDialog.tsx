@@ -1,7 +1,7 @@
 import {
   getFormat,
   hasOwnColors,
-  listMachines,
+  findMachine,
   splitFileName,
   type ArchiveDesign,
   type ArchiveFile,
@@ -26,7 +26,7 @@ export function FormatDialog(props: FormatDialogProps): ReactElement {
   const { design, chosenFile, onClose } = props;
   const [appliesToAll, setAppliesToAll] = useState(false);
   const machineBrand = useSettingsStore((state) => state.settings.machineBrand);
-  const machine = listMachines().find(({ id }) => id === machineBrand);
+  const machine = findMachine(machineBrand);
 
   return (
     <Dialog

@@ -1,4 +1,4 @@
-import { listMachines, sanitizeMachineFileName, type ExportFormat } from '@tambour/formats';
+import { findMachine, sanitizeMachineFileName, type ExportFormat } from '@tambour/formats';
 import { useState, type ReactElement } from 'react';
 
 import { Card } from '../../components/Card';
@@ -33,7 +33,7 @@ export function ExportForm({ source }: { source: ExportSource }): ReactElement {
   const [usesMatchedThreads, setUsesMatchedThreads] = useState(false);
   const [typedName, setTypedName] = useState(sanitizeMachineFileName(getDisplayBaseName(design)));
 
-  const machine = listMachines().find(({ id }) => id === machineBrand);
+  const machine = findMachine(machineBrand);
   const format = chosenFormat ?? getDefaultFormat(source, machine);
   const { plan, isPending } = useExportPlan(source, { format, isCentered, usesMatchedThreads });
   const isDamaged = design.parseState === 'damaged';

@@ -1,4 +1,4 @@
-import { listMachines } from '@tambour/formats';
+import { findMachine } from '@tambour/formats';
 import { formatCount } from '@tambour/pattern';
 import { FABRIC_PRESETS } from '@tambour/renderer';
 import type { ReactElement } from 'react';
@@ -33,7 +33,7 @@ export function SettingsPage({ navigation }: PageProps<'Settings'>): ReactElemen
   const ownedThreadCount = useOwnedThreadStore((state) => state.ownedThreadKeys.size);
   const defaultFabric = FABRIC_PRESETS.find(({ hex }) => hex === settings.defaultFabricHex);
   const defaultHoop = hoops.find(({ id }) => id === settings.defaultHoopId);
-  const machine = listMachines().find(({ id }) => id === settings.machineBrand);
+  const machine = findMachine(settings.machineBrand);
 
   return (
     <Screen title="Settings">
