@@ -47,9 +47,9 @@ export function Banner({ tone, title, description, action }: BannerProps): React
         },
       ]}
     >
-      <Icon icon={TONE_ICONS[tone]} color={foreground} size={20} />
-      <View style={styles.content}>
-        <View accessible role="alert" aria-live="polite" style={styles.text}>
+      <View accessible role="alert" aria-live="polite" style={styles.message}>
+        <Icon icon={TONE_ICONS[tone]} color={foreground} size={20} />
+        <View style={styles.text}>
           <Text variant="captionStrong" color={foreground}>
             {title}
           </Text>
@@ -59,16 +59,16 @@ export function Banner({ tone, title, description, action }: BannerProps): React
             </Text>
           ) : null}
         </View>
-        {action && (
-          <Touchable onPress={() => action.onPress()} style={styles.action}>
-            <View style={[styles.actionOutline, { borderColor: colors[foreground] }]}>
-              <Text variant="captionStrong" color={foreground}>
-                {action.label}
-              </Text>
-            </View>
-          </Touchable>
-        )}
       </View>
+      {action && (
+        <Touchable onPress={() => action.onPress()} style={styles.action}>
+          <View style={[styles.actionOutline, { borderColor: colors[foreground] }]}>
+            <Text variant="captionStrong" color={foreground}>
+              {action.label}
+            </Text>
+          </View>
+        </Touchable>
+      )}
     </View>
   );
 }
@@ -76,19 +76,16 @@ export function Banner({ tone, title, description, action }: BannerProps): React
 const styles = StyleSheet.create({
   banner: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
     gap: spacing.sm,
     padding: spacing.md,
     borderRadius: radius.banner,
     borderWidth: 1,
   },
-  content: {
-    flex: 1,
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    gap: spacing.sm,
-  },
-  text: { flexGrow: 1, flexShrink: 1, flexBasis: 200, gap: 2 },
+  message: { flexGrow: 1, flexShrink: 1, flexBasis: 240, flexDirection: 'row', gap: spacing.sm },
+  text: { flex: 1, gap: 2 },
   action: {
     minHeight: MIN_TOUCH_SIZE,
     maxWidth: '100%',
@@ -96,7 +93,7 @@ const styles = StyleSheet.create({
     marginVertical: -spacing.xs,
   },
   actionOutline: {
-    paddingHorizontal: spacing.lg,
+    paddingHorizontal: spacing.md,
     paddingVertical: spacing.sm,
     borderRadius: radius.card,
     borderWidth: 1.5,
