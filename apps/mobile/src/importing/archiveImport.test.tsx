@@ -211,3 +211,14 @@ it('returns to the Library after an archive that arrives while the Viewer is ope
 
   expect(await screen.findByRole('heading', { name: 'Library' })).toBeOnTheScreen();
 });
+
+it('closes an open sheet when an archive arrives', async () => {
+  const services = await launchApp();
+  await pickFiles(services, DAISY);
+  await pressButton('Hoop');
+
+  await act(async () => services.deliverIncomingFiles([convertToIncomingFile(FLOWERS)]));
+  await screen.findByRole('button', { name: 'Add 2 designs' });
+
+  expect(screen.queryByText('Add my hoops', { includeHiddenElements: true })).toBeNull();
+});

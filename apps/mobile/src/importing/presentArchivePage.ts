@@ -6,6 +6,7 @@ import type { RouteParameters } from '../types/routes';
 
 /** A small archive with one design reaches the Viewer within this time, without the page. */
 const PROGRESS_DELAY_MS = 300;
+const SHEET_ROUTE_NAMES: readonly (keyof RouteParameters)[] = ['FabricSheet', 'HoopSheet'];
 
 /** Shows the page for the selection, or for work that takes long. Returns the function that closes it. */
 export function presentArchivePage(
@@ -24,7 +25,12 @@ export function presentArchivePage(
   function showPage(): void {
     stopWaiting();
     isShown = true;
-    navigation.dispatch(StackActions.push('ArchiveImport'));
+    // iOS would present a page that is pushed above a sheet as a modal too.
+    navigation.dispatch(({ routes, index }) =>
+      SHEET_ROUTE_NAMES.includes(routes[index].name)
+        ? StackActions.replace('ArchiveImport')
+        : StackActions.push('ArchiveImport'),
+    );
   }
 
   return () => {
