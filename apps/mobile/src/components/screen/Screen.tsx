@@ -37,7 +37,8 @@ export function Screen({
 
   return (
     <View style={styles.screen}>
-      <View aria-hidden={isMenuOpen} style={[styles.fill, safeAreaPadding]}>
+      {/* Were it collapsable, each change of aria-hidden would reparent the page's native views. */}
+      <View aria-hidden={isMenuOpen} collapsable={false} style={[styles.fill, safeAreaPadding]}>
         <Header
           title={title}
           isRoot={isRoot}
