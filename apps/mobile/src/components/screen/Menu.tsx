@@ -38,7 +38,7 @@ export function Menu({ items, onClose }: MenuProps): ReactElement {
 
   return (
     <View
-      aria-modal
+      accessibilityViewIsModal
       onAccessibilityEscape={onClose}
       style={[
         StyleSheet.absoluteFill,
