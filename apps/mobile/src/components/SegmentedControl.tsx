@@ -69,5 +69,5 @@ const useStyles = createThemedStyles((colors) => ({
     paddingHorizontal: spacing.md,
     borderRadius: radius.banner - TRACK_PADDING,
   },
-  selected: { backgroundColor: colors.surface },
+  selected: { backgroundColor: colors.surfaceRaised },
 }));

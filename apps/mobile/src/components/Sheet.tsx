@@ -13,6 +13,7 @@ import { MAX_BAR_FONT_SCALE } from '../theme/typography';
 import { useWindowLayout } from '../theme/useWindowLayout';
 import { Button } from './Button';
 import { MessageHost } from './messages/MessageHost';
+import { HEADER_HEIGHT } from './screen/Header';
 import { Text } from './Text';
 
 const DISMISS_DISTANCE = 80;
@@ -57,7 +58,7 @@ export function Sheet({ title, isTall, children }: SheetProps): ReactElement {
           {
             width: sidePanelWidth + insets.right,
             paddingRight: insets.right,
-            marginTop: insets.top,
+            marginTop: insets.top + HEADER_HEIGHT,
           },
         ];
 

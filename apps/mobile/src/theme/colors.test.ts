@@ -10,6 +10,7 @@ const TEXT_PAIRS = [
     ]),
   ),
   ...Object.values(TONE_COLORS).map(({ foreground, background }) => [foreground, background]),
+  ['text', 'surfaceRaised'],
   ['onAccent', 'accent'],
   ['onInverseSurface', 'inverseSurface'],
   ['inverseAccent', 'inverseSurface'],

@@ -2,6 +2,8 @@ const LIGHT_COLORS = {
   background: '#FAF7F2',
   surface: '#FFFFFF',
   surfacePressed: '#F1ECE3',
+  /** The selected segment, which is lighter than its track in both themes. */
+  surfaceRaised: '#FFFFFF',
   text: '#1F1B16',
   textMuted: '#6B6359',
   border: '#E8E1D6',
@@ -29,6 +31,7 @@ const DARK_COLORS: Colors = {
   background: '#151419',
   surface: '#211F27',
   surfacePressed: '#2D2A35',
+  surfaceRaised: '#5A5568',
   text: '#F3EFE8',
   textMuted: '#ABA49A',
   border: '#34313C',
