@@ -60,7 +60,7 @@ export function TextField({
           variant="caption"
           color="error"
           role="alert"
-          aria-live="polite"
+          accessibilityLiveRegion="polite"
           style={styles.caption}
         >
           {errorMessage}

@@ -38,7 +38,7 @@ export function SelectionHeader(props: SelectionHeaderProps): ReactElement {
         <Text variant="title" numberOfLines={2} maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
           {archiveName}
         </Text>
-        <Text variant="caption" color="textMuted" aria-live="polite">
+        <Text variant="caption" color="textMuted" accessibilityLiveRegion="polite">
           {`${formatCount(selectedCount)} of ${formatQuantity(choices.length, 'design')} selected`}
         </Text>
       </View>

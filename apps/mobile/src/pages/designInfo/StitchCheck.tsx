@@ -50,7 +50,7 @@ export function StitchCheck({ pattern }: { pattern: StitchPattern }): ReactEleme
 
   const findings = listStitchFindings(analysis, units);
   return (
-    <View aria-live="polite">
+    <View aria-live="polite" collapsable={false}>
       {findings.some(({ count }) => count > 0) ? (
         <Section title="Stitch check" note="Many good designs have a few of these.">
           {findings.map((finding) => (
