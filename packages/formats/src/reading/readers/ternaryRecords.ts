@@ -15,16 +15,12 @@ function createWeightTable(weights: readonly number[]): Int8Array {
 }
 
 // One table per record byte. The y weights are negated, because the format's y points up.
-const X_TABLES = [
-  [1, -1, 9, -9],
-  [3, -3, 27, -27],
-  [0, 0, 81, -81],
-].map(createWeightTable);
-const Y_TABLES = [
-  [0, 0, 0, 0, 9, -9, 1, -1],
-  [0, 0, 0, 0, 27, -27, 3, -3],
-  [0, 0, 0, 0, 81, -81],
-].map(createWeightTable);
+const FIRST_X = createWeightTable([1, -1, 9, -9]);
+const SECOND_X = createWeightTable([3, -3, 27, -27]);
+const THIRD_X = createWeightTable([0, 0, 81, -81]);
+const FIRST_Y = createWeightTable([0, 0, 0, 0, 9, -9, 1, -1]);
+const SECOND_Y = createWeightTable([0, 0, 0, 0, 27, -27, 3, -3]);
+const THIRD_Y = createWeightTable([0, 0, 0, 0, 81, -81]);
 
 /** Decodes Tajima's 3-byte records from `startOffset`. Returns whether it met the end record. */
 export function decodeTernaryRecords(
@@ -32,8 +28,6 @@ export function decodeTernaryRecords(
   bytes: Uint8Array,
   startOffset: number,
 ): boolean {
-  const [firstX, secondX, thirdX] = X_TABLES;
-  const [firstY, secondY, thirdY] = Y_TABLES;
   const lastOffset = bytes.length - TERNARY_RECORD_LENGTH;
   let isSequinMode = false;
 
@@ -41,8 +35,8 @@ export function decodeTernaryRecords(
     const first = bytes[offset];
     const second = bytes[offset + 1];
     const third = bytes[offset + 2];
-    const dx = firstX[first] + secondX[second] + thirdX[third];
-    const dy = firstY[first] + secondY[second] + thirdY[third];
+    const dx = FIRST_X[first] + SECOND_X[second] + THIRD_X[third];
+    const dy = FIRST_Y[first] + SECOND_Y[second] + THIRD_Y[third];
     const command = third & COMMAND_MASK;
     if (command === 0) {
       // 00 00 00 is tape leader.
