@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import FileX from 'lucide-react-native/icons/file-x';
 import { useEffect, useState, type ReactElement } from 'react';
 import { Image, StyleSheet, View, type DimensionValue } from 'react-native';
@@ -25,13 +26,16 @@ export function DesignThumbnail({ design, size }: DesignThumbnailProps): ReactEl
   const { id: designId, thumbnailPath, appearanceRevision } = design;
   const hasFailed = design.parseState === 'failed';
   const isOutdated = !hasFailed && (!hasCurrentThumbnail(design) || thumbnailPath === corruptPath);
+  // A rebuild costs as much as opening the design, so the edits made in a page above share one.
+  const isFocused = useIsFocused();
+  const needsBuild = isOutdated && (isFocused || thumbnailPath === null);
 
   useEffect(() => {
-    if (!isOutdated) return;
+    if (!needsBuild) return;
     const controller = new AbortController();
     thumbnailQueue.requestThumbnail({ designId, corruptPath, signal: controller.signal });
     return () => controller.abort();
-  }, [thumbnailQueue, designId, appearanceRevision, corruptPath, isOutdated]);
+  }, [thumbnailQueue, designId, appearanceRevision, corruptPath, needsBuild]);
 
   return (
     <View

@@ -1,7 +1,13 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { createFakeServices } from '../../../../../dev/fakes/createFakeServices';
-import { addToLibrary, launchApp, openLibraryRow } from '../../../../../dev/testing/appDriver';
+import {
+  addToLibrary,
+  launchApp,
+  openLibraryRow,
+  pressButton,
+  pressControl,
+} from '../../../../../dev/testing/appDriver';
 import { createDesignFile } from '../../../../../dev/testing/designFixtures';
 
 const PNG_SIGNATURE = [0x89, 0x50, 0x4e, 0x47];
@@ -41,6 +47,22 @@ it.each([
 
   await waitFor(() => expect(getThumbnailUri()).not.toBe(failedUri));
   expect(readThumbnailSignatures(services)).toEqual([PNG_SIGNATURE]);
+});
+
+it('rebuilds the thumbnail once for several fabric changes, on return to the Library', async () => {
+  const services = await launchWithThumbnail();
+  const initialUri = getThumbnailUri();
+  await openLibraryRow('rose.pes');
+  const readFile = jest.spyOn(services.documents, 'readFile');
+
+  await pressButton('Fabric');
+  await pressControl('radio', 'Black');
+  await pressControl('radio', 'Denim');
+  await pressButton('Done');
+  await pressButton('Back');
+
+  await waitFor(() => expect(getThumbnailUri()).not.toBe(initialUri));
+  expect(readFile.mock.calls).toEqual([[expect.stringMatching(/^stitches/)]]);
 });
 
 it('finds the thumbnail and the design after the document directory has moved', async () => {
