@@ -6,7 +6,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { useTheme } from '../contexts/ThemeContext';
 import { TONE_COLORS, type Tone } from '../theme/colors';
-import { MIN_TOUCH_SIZE, radius, spacing } from '../theme/metrics';
+import { MIN_TOUCH_SIZE, radius, spacing, WRAPPING_FILL } from '../theme/metrics';
 import { Icon } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
@@ -84,7 +84,7 @@ const styles = StyleSheet.create({
     borderRadius: radius.banner,
     borderWidth: 1,
   },
-  message: { flexGrow: 1, flexShrink: 1, flexBasis: 240, flexDirection: 'row', gap: spacing.sm },
+  message: { ...WRAPPING_FILL, flexBasis: 240, flexDirection: 'row', gap: spacing.sm },
   text: { flex: 1, gap: 2 },
   action: {
     minHeight: MIN_TOUCH_SIZE,

@@ -3,7 +3,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { createThemedStyles } from '../theme/createThemedStyles';
-import { spacing } from '../theme/metrics';
+import { spacing, WRAPPING_FILL } from '../theme/metrics';
 import { Icon } from './Icon';
 import { SelectionMark } from './SelectionMark';
 import { Text } from './Text';
@@ -102,6 +102,6 @@ const useStyles = createThemedStyles((colors) => ({
     columnGap: spacing.md,
     rowGap: spacing.xs,
   },
-  text: { flexGrow: 1, flexShrink: 1 },
+  text: WRAPPING_FILL,
   value: { flexShrink: 1 },
 }));

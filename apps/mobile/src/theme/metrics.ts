@@ -17,3 +17,9 @@ export const READABLE_COLUMN = {
   maxWidth: MAX_CONTENT_WIDTH,
   alignSelf: 'center',
 } as const;
+
+/**
+ * Fills the rest of its line in a wrapping row. It has no `flexShrink`: Yoga ignores the size of a
+ * row's only child that both grows and shrinks, so the row would never wrap on a phone.
+ */
+export const WRAPPING_FILL = { flexGrow: 1, maxWidth: '100%' } as const;

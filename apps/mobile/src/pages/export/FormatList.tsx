@@ -11,7 +11,7 @@ import { SelectionMark } from '../../components/SelectionMark';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { createThemedStyles } from '../../theme/createThemedStyles';
-import { MIN_TOUCH_SIZE, spacing } from '../../theme/metrics';
+import { MIN_TOUCH_SIZE, spacing, WRAPPING_FILL } from '../../theme/metrics';
 import { EXPORT_FORMATS } from './exportPlan';
 
 /** Behind "More formats" at first, which leaves room for the warnings below the list. */
@@ -108,5 +108,5 @@ const useStyles = createThemedStyles((colors) => ({
     columnGap: spacing.md,
   },
   label: { minWidth: 48 },
-  machines: { flexGrow: 1, flexShrink: 1, flexBasis: 120 },
+  machines: { ...WRAPPING_FILL, flexBasis: 120 },
 }));

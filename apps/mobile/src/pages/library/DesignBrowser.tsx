@@ -11,7 +11,7 @@ import { RenameDialog } from '../../components/RenameDialog';
 import { SearchField } from '../../components/SearchField';
 import { useHoopStore } from '../../contexts/StoreContext';
 import { useDeleteDesign } from '../../designs/useDeleteDesign';
-import { spacing } from '../../theme/metrics';
+import { spacing, WRAPPING_FILL } from '../../theme/metrics';
 import { useWindowLayout } from '../../theme/useWindowLayout';
 import type { Design } from '../../types/design';
 import { DesignCard } from './DesignCard';
@@ -110,6 +110,6 @@ const styles = StyleSheet.create({
     gap: spacing.sm,
     padding: CELL_PADDING,
   },
-  search: { flexGrow: 1, flexShrink: 1, flexBasis: 190 },
+  search: { ...WRAPPING_FILL, flexBasis: 190 },
   cell: { padding: CELL_PADDING },
 });

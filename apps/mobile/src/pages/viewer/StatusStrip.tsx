@@ -9,7 +9,7 @@ import { useSettings } from '../../contexts/StoreContext';
 import { formatStitchCount } from '../../designs/designText';
 import { useHoopFit, type HoopFit } from '../../designs/useHoopFit';
 import { useOpenDesign } from '../../designs/useOpenDesign';
-import { spacing } from '../../theme/metrics';
+import { spacing, WRAPPING_FILL } from '../../theme/metrics';
 
 export function StatusStrip(): ReactElement {
   const { units } = useSettings();
@@ -48,5 +48,5 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.sm,
   },
-  stitchCount: { flexGrow: 1, flexShrink: 1 },
+  stitchCount: WRAPPING_FILL,
 });
