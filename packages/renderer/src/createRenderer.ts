@@ -22,10 +22,6 @@ export interface PngRequest extends RenderJobOptions {
 }
 
 /** The image covers exactly `widthMm` × `heightMm`, which includes padding around the design. */
-export interface BoundsPng extends SizeMm {
-  pngBytes: Uint8Array;
-}
-
 export interface BoundsJpeg extends SizeMm {
   jpegBytes: Uint8Array;
 }
@@ -34,13 +30,14 @@ export interface BoundsJpeg extends SizeMm {
 export interface Renderer {
   /** A square image of the design, centered with a margin. */
   renderPng(request: PngRequest): Promise<Uint8Array>;
-  /** A transparent image at the highest resolution, centered on the stitch bounds. */
-  renderBoundsPng(request: { source: RenderSource; signal?: AbortSignal }): Promise<BoundsPng>;
-  /** The same image on white, for print: a PDF embeds a JPEG without decoding it. */
+  /**
+   * The design on white, at the highest resolution, centered on the stitch bounds. It is a JPEG
+   * because a PDF embeds one without decoding it.
+   */
   renderBoundsJpeg(request: { source: RenderSource; signal?: AbortSignal }): Promise<BoundsJpeg>;
   /** A square swatch, enlarged enough to show the weave. */
   renderFabricPng(request: { fabricHex: string; sizePx: number }): Promise<Uint8Array>;
-  /** The cached images behind an interactive canvas. The caller disposes the scene. */
+  /** The cached images behind an interactive canvas. The caller stops the scene. */
   createScene(source: RenderSource, onFrame: (frame: SceneFrame) => void): Scene;
 }
 
@@ -55,21 +52,6 @@ function createSquareRegion(surface: SkSurface, sizePx: number, sideMm: number) 
 export function createRenderer(createSurface: () => SkSurface): Renderer {
   const queue = new RenderQueue(createSurface);
 
-  function renderBounds(
-    { source, signal }: { source: RenderSource; signal?: AbortSignal },
-    format: ImageFormat,
-  ) {
-    return queue.enqueue(
-      function* (surface) {
-        const region = createDesignRegion(getSourceSizeMm(source), surface.width());
-        const { width: widthMm, height: heightMm } = getRegionRectMm(region);
-        const bytes = yield* encodeRegion(surface, region, source, null, format);
-        return { bytes, widthMm, heightMm };
-      },
-      { priority: 'interactive', signal },
-    );
-  }
-
   return {
     renderPng: ({ source, fabricHex, sizePx, ...options }) =>
       queue.enqueue((surface) => {
@@ -78,15 +60,16 @@ export function createRenderer(createSurface: () => SkSurface): Renderer {
         return encodeRegion(surface, region, source, fabricHex);
       }, options),
 
-    renderBoundsPng: async (request) => {
-      const { bytes, ...size } = await renderBounds(request, ImageFormat.PNG);
-      return { pngBytes: bytes, ...size };
-    },
-
-    renderBoundsJpeg: async (request) => {
-      const { bytes, ...size } = await renderBounds(request, ImageFormat.JPEG);
-      return { jpegBytes: bytes, ...size };
-    },
+    renderBoundsJpeg: ({ source, signal }) =>
+      queue.enqueue(
+        function* (surface) {
+          const region = createDesignRegion(getSourceSizeMm(source), surface.width());
+          const { width: widthMm, height: heightMm } = getRegionRectMm(region);
+          const jpegBytes = yield* encodeRegion(surface, region, source, null, ImageFormat.JPEG);
+          return { jpegBytes, widthMm, heightMm };
+        },
+        { priority: 'interactive', signal },
+      ),
 
     renderFabricPng: ({ fabricHex, sizePx }) =>
       queue.enqueue(

@@ -33,8 +33,8 @@ export function createStitchSource(pattern: StitchPattern): StitchSource {
   return { kind: 'stitches', pattern, threadHexes: pattern.threads.map(({ hex }) => hex) };
 }
 
-export function decodePng(pngBytes: Uint8Array): SkImage {
-  return Skia.Image.MakeImageFromEncoded(Skia.Data.fromBytes(pngBytes))!;
+export function decodeImage(imageBytes: Uint8Array): SkImage {
+  return Skia.Image.MakeImageFromEncoded(Skia.Data.fromBytes(imageBytes))!;
 }
 
 /** Unpremultiplied red, green, blue and alpha. */
