@@ -1,24 +1,21 @@
 import type { ReactElement } from 'react';
-import { FlatList, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Banner } from '../../components/Banner';
-import { CardSegment } from '../../components/Card';
 import { Screen } from '../../components/screen/Screen';
 import { PAGE_LIST_PROPS } from '../../components/screen/ScrollContent';
 import { SectionTitle } from '../../components/Section';
+import { ThreadFlatList } from '../../components/ThreadFlatList';
 import { ThreadListActions } from '../../components/ThreadListActions';
-import { ThreadRow } from '../../components/ThreadRow';
 import { DAMAGED_FILE_MESSAGE, describePreviewOnly } from '../../designs/designText';
-import { isStopThread } from '../../designs/threadDisplay';
 import { useOpenDesign } from '../../designs/useOpenDesign';
 import { spacing } from '../../theme/metrics';
-import type { PageProps } from '../../types/routes';
 import { FileDetails } from './FileDetails';
 import { StitchCheck } from './StitchCheck';
 import { SummaryCard } from './SummaryCard';
 
-export function DesignInfoPage({ navigation }: PageProps<'DesignInfo'>): ReactElement {
-  const { design, pattern, threads } = useOpenDesign();
+export function DesignInfoPage(): ReactElement {
+  const { design, pattern } = useOpenDesign();
 
   const header = (
     <View>
@@ -42,20 +39,9 @@ export function DesignInfoPage({ navigation }: PageProps<'DesignInfo'>): ReactEl
 
   return (
     <Screen title="Design Info">
-      <FlatList
+      <ThreadFlatList
         {...PAGE_LIST_PROPS}
-        data={threads}
-        keyExtractor={(thread) => String(thread.index)}
         ListHeaderComponent={header}
-        renderItem={({ item, index }) => (
-          <CardSegment index={index} itemCount={threads.length}>
-            <ThreadRow
-              thread={item}
-              isStop={isStopThread(threads, index)}
-              onPress={() => navigation.navigate('Recolor', { threadIndex: index })}
-            />
-          </CardSegment>
-        )}
         ListFooterComponent={
           <View style={styles.footer}>
             <ThreadListActions />
