@@ -1,6 +1,6 @@
-import { findNearestThreads, type ThreadList } from '@tambour/threads';
+import { findNearestThreads, type ThreadList, type ThreadMatch } from '@tambour/threads';
 
-import type { DesignThread, ThreadMatch } from '../types/design';
+import type { DesignThread } from '../types/design';
 import { getThreadHex } from './threadDisplay';
 import { isMachineFunction, listSameColorIndexes } from './threadEdits';
 

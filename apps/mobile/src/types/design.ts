@@ -6,7 +6,7 @@ import type {
   SizeMm,
   StitchPattern,
 } from '@tambour/pattern';
-import type { ChartThread } from '@tambour/threads';
+import type { ChartThread, ThreadMatch } from '@tambour/threads';
 
 /** `failed`: the stored source copy is missing or can no longer be read. */
 export type ParseState = 'parsed' | 'damaged' | 'previewOnly' | 'failed';
@@ -51,11 +51,6 @@ export type DesignChanges = Partial<
 export interface ThreadOverride {
   hex: string;
   chartThread: ChartThread | null;
-}
-
-export interface ThreadMatch {
-  thread: ChartThread;
-  deltaE: number;
 }
 
 /** One color block. Its three values are independent: none of them overwrites another. */

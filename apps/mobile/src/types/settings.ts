@@ -1,8 +1,6 @@
 import type { Units } from '@tambour/pattern';
 import type { PaperSize } from '@tambour/worksheet';
 
-export type { PaperSize };
-
 export interface Settings {
   units: Units;
   paperSize: PaperSize;

@@ -1,4 +1,4 @@
-import { getThreadKey, isWeakMatch, type ThreadList } from '@tambour/threads';
+import { getThreadKey, isWeakMatch, type ThreadList, type ThreadMatch } from '@tambour/threads';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
@@ -10,7 +10,7 @@ import { getThreadHex } from '../../designs/threadDisplay';
 import { listCandidates } from '../../designs/threadMatching';
 import { createThemedStyles } from '../../theme/createThemedStyles';
 import { radius, spacing } from '../../theme/metrics';
-import type { DesignThread, ThreadMatch } from '../../types/design';
+import type { DesignThread } from '../../types/design';
 
 interface CandidateListProps {
   thread: DesignThread;

@@ -1,4 +1,4 @@
-import { isWeakMatch, type ThreadList } from '@tambour/threads';
+import { isWeakMatch, type ThreadList, type ThreadMatch } from '@tambour/threads';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import type { ReactElement } from 'react';
@@ -14,7 +14,7 @@ import { formatThreadName, getSpoolThread, hasAssumedColor } from '../../designs
 import { isMachineFunction } from '../../designs/threadEdits';
 import { createThemedStyles } from '../../theme/createThemedStyles';
 import { spacing } from '../../theme/metrics';
-import type { DesignThread, ThreadMatch } from '../../types/design';
+import type { DesignThread } from '../../types/design';
 import { CandidateList } from './CandidateList';
 
 interface MatchRowProps {

@@ -1,4 +1,4 @@
-import type { ThreadList } from '@tambour/threads';
+import type { ThreadList, ThreadMatch } from '@tambour/threads';
 import { useState } from 'react';
 
 import { showMessage } from '../../components/messages/showMessage';
@@ -12,7 +12,7 @@ import {
 } from '../../designs/threadMatching';
 import { useOpenDesign } from '../../designs/useOpenDesign';
 import { useSaveThreadsWithUndo } from '../../designs/useSaveThreadsWithUndo';
-import type { DesignThread, ThreadMatch } from '../../types/design';
+import type { DesignThread } from '../../types/design';
 
 export interface MatchDraft {
   /** The design's threads, with the unsaved matches. */

@@ -12,8 +12,6 @@ import { useCamera } from './useCamera';
 import { useCameraGesture } from './useCameraGesture';
 import { useCameraLayout, type CanvasInsets, type CanvasSize } from './useCameraLayout';
 
-export type { HoopOutline } from './HoopLayer';
-
 interface DesignCanvasProps extends CanvasContent {
   /** The area that banners or a sheet cover; the design is fitted to the rest. */
   insets: CanvasInsets;

@@ -1,4 +1,5 @@
 import { Group, Oval, Points, RoundedRect } from '@shopify/react-native-skia';
+import type { HoopFitVerdict, HoopShape } from '@tambour/hoops';
 import type { Point, SizeMm } from '@tambour/pattern';
 import type { Camera } from '@tambour/renderer';
 import type { ReactElement } from 'react';
@@ -8,8 +9,8 @@ import { CANVAS_COLORS } from './canvasColors';
 import { useScreenLengthMm } from './useScreenLengthMm';
 
 export interface HoopOutline extends SizeMm {
-  shape: 'rect' | 'oval';
-  verdict: 'fits' | 'exceeds' | 'unconfirmed';
+  shape: HoopShape;
+  verdict: HoopFitVerdict;
 }
 
 interface HoopLayerProps {
