@@ -1,7 +1,7 @@
-import { Skia } from '@shopify/react-native-skia';
+import { createOffscreenSurface } from '@tambour/renderer';
 import { Asset } from 'expo-asset';
 
-import packageJson from '../../apps/mobile/package.json';
+import { BUILD_CONFIGURATION } from '../../apps/mobile/src/services/buildConfiguration';
 import type { Services } from '../../apps/mobile/src/types/services';
 import { computeSha256 } from '../fakes/computeSha256';
 import { downloadBlob, pickBrowserFiles, subscribeToDroppedFiles } from './browserFiles';
@@ -13,8 +13,6 @@ import {
 } from './browserPrinter';
 import { BlobUrlFileStore } from './BlobUrlFileStore';
 import { openPersistentDatabase, openPersistentFileStore } from './persistentStorage';
-
-const SURFACE_SIZE_PX = 2048;
 
 /** Browser stand-ins: IndexedDB for storage, downloads for sharing, and dropped files for "Open in". */
 export async function createPreviewServices(): Promise<Services> {
@@ -49,18 +47,10 @@ export async function createPreviewServices(): Promise<Services> {
     },
     printer: createBrowserPrinter(),
     HtmlPreview: IframeHtmlPreview,
-    createSurface: () => {
-      const surface = Skia.Surface.MakeOffscreen(SURFACE_SIZE_PX, SURFACE_SIZE_PX);
-      if (surface === null) throw new Error('The browser has no WebGL.');
-      return surface;
-    },
+    createSurface: createOffscreenSurface,
     playHapticTap: () => undefined,
     hideSplashScreen: () => undefined,
     regionCode: new Intl.Locale(navigator.language).region ?? null,
-    buildConfiguration: {
-      version: packageJson.version,
-      rateUrl: process.env.EXPO_PUBLIC_RATE_URL || null,
-      feedbackUrl: process.env.EXPO_PUBLIC_FEEDBACK_URL || null,
-    },
+    buildConfiguration: BUILD_CONFIGURATION,
   };
 }

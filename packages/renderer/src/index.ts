@@ -8,4 +8,4 @@ export type { Scene } from './scene/scene';
 export * from './scene/sceneFrame';
 export type { Viewport } from './scene/viewportRegion';
 export { getFabricEffect, getFabricUniforms } from './shaders/effects';
-export type { RegionImage } from './surface';
+export { createOffscreenSurface, type RegionImage } from './surface';

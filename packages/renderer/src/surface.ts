@@ -18,12 +18,20 @@ export interface RegionImage {
   region: Region;
 }
 
+const SURFACE_SIZE_PX = 2048;
 const SINGLE_PIXEL_INFO = {
   width: 1,
   height: 1,
   colorType: ColorType.RGBA_8888,
   alphaType: AlphaType.Premul,
 };
+
+/** A GPU surface for `createRenderer`. */
+export function createOffscreenSurface(): SkSurface {
+  const surface = Skia.Surface.MakeOffscreen(SURFACE_SIZE_PX, SURFACE_SIZE_PX);
+  if (surface === null) throw new Error(`MakeOffscreen returned null for ${SURFACE_SIZE_PX} px.`);
+  return surface;
+}
 
 function getPixelRect({ widthPx, heightPx }: Region) {
   return { x: 0, y: 0, width: widthPx, height: heightPx };

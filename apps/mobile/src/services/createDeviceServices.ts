@@ -1,4 +1,4 @@
-import { Skia, type SkSurface } from '@shopify/react-native-skia';
+import { createOffscreenSurface } from '@tambour/renderer';
 import { Asset } from 'expo-asset';
 import { CryptoDigestAlgorithm, digest } from 'expo-crypto';
 import { File, Paths } from 'expo-file-system';
@@ -7,8 +7,8 @@ import { getLocales } from 'expo-localization';
 import { hide as hideSplashScreen } from 'expo-splash-screen';
 import { Share } from 'react-native';
 
-import packageJson from '../../package.json';
 import type { AssetModule, Services } from '../types/services';
+import { BUILD_CONFIGURATION } from './buildConfiguration';
 import { createDeviceFileStore } from './deviceFileStore';
 import { devicePrinter } from './devicePrinter';
 import { deleteStaleCopies } from './incomingCopies';
@@ -19,8 +19,6 @@ import { pickDirectory } from './pickDirectory';
 import { pickFiles } from './pickFiles';
 import { shareFile } from './shareFile';
 import { WebViewHtmlPreview } from './WebViewHtmlPreview';
-
-const SURFACE_SIZE_PX = 2048;
 
 export function createDeviceServices(): Services {
   deleteStaleCopies();
@@ -40,16 +38,12 @@ export function createDeviceServices(): Services {
     openLink,
     printer: devicePrinter,
     HtmlPreview: WebViewHtmlPreview,
-    createSurface,
+    createSurface: createOffscreenSurface,
     // A device without a vibration motor rejects, which needs no message.
     playHapticTap: () => void impactAsync(ImpactFeedbackStyle.Light).catch(() => undefined),
     hideSplashScreen,
     regionCode: getLocales()[0].regionCode,
-    buildConfiguration: {
-      version: packageJson.version,
-      rateUrl: process.env.EXPO_PUBLIC_RATE_URL || null,
-      feedbackUrl: process.env.EXPO_PUBLIC_FEEDBACK_URL || null,
-    },
+    buildConfiguration: BUILD_CONFIGURATION,
   };
 }
 
@@ -64,10 +58,4 @@ async function computeSha256(bytes: Uint8Array): Promise<string> {
     await digest(CryptoDigestAlgorithm.SHA256, bytes as Uint8Array<ArrayBuffer>),
   );
   return Array.from(digestBytes, (byte) => byte.toString(16).padStart(2, '0')).join('');
-}
-
-function createSurface(): SkSurface {
-  const surface = Skia.Surface.MakeOffscreen(SURFACE_SIZE_PX, SURFACE_SIZE_PX);
-  if (surface === null) throw new Error(`MakeOffscreen returned null for ${SURFACE_SIZE_PX} px.`);
-  return surface;
 }
