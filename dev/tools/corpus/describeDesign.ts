@@ -3,11 +3,12 @@ import { createHash } from 'node:crypto';
 import {
   DesignReadError,
   readDesign,
+  summarizeDesign,
   type DesignReadErrorCode,
   type DesignReadResult,
   type FormatId,
 } from '@tambour/formats';
-import { CommandKind, getSizeMm, type StitchPattern } from '@tambour/pattern';
+import { CommandKind, type StitchPattern } from '@tambour/pattern';
 
 /** The fields of the corpus manifest's `expected` object, with the format and a refusal's code. */
 export interface DesignDescription {
@@ -43,17 +44,14 @@ export function describeDesign(result: DesignReadResult | DesignReadError): Desi
     const outcome = result.code === 'empty' ? 'empty' : 'unsupported';
     return { format: null, outcome, errorCode: result.code };
   }
-  const isPreview = result.outcome === 'previewOnly';
-  const { stitchCount, threads, metadata } = isPreview ? result.preview : result.pattern;
-  const { widthMm, heightMm } = isPreview ? result.preview : getSizeMm(result.pattern.bounds);
+  const { size, stitchCount, threads, metadata } = summarizeDesign(result);
   return {
     format: result.formatId,
     outcome: result.outcome,
     stitchCount,
-    widthMm,
-    heightMm,
+    ...size,
     colorBlockCount: threads.length,
-    stitchSha256: isPreview ? undefined : hashStitches(result.pattern),
+    stitchSha256: result.outcome === 'previewOnly' ? undefined : hashStitches(result.pattern),
     threadHexes: threads.map((thread) => thread.hex),
     hasAssumedColors: threads.some((thread) => thread.isAssumed),
     name: metadata.name,

@@ -1,6 +1,6 @@
-import { readDesign, type DesignReadResult } from '@tambour/formats';
+import { readDesign, summarizeDesign, type DesignReadResult } from '@tambour/formats';
 import { createFitOutline, createSizeOutline, type FitOutline } from '@tambour/hoops';
-import { getSizeMm, type PatternThread } from '@tambour/pattern';
+import type { PatternThread } from '@tambour/pattern';
 
 import type { DesignContent, DesignThread, ParseState } from '../types/design';
 import type { DesignRow } from './designRow';
@@ -50,20 +50,18 @@ export function createSourceOutline(result: DesignReadResult): FitOutline {
 }
 
 function createColumns(result: DesignReadResult): Partial<DesignRow> {
-  const summary =
-    result.outcome === 'previewOnly'
-      ? { ...result.preview, jumpCount: 0, trimCount: 0 }
-      : { ...result.pattern, ...getSizeMm(result.pattern.bounds) };
+  const { size, stitchCount, threads, metadata } = summarizeDesign(result);
+  const pattern = result.outcome === 'previewOnly' ? null : result.pattern;
   return {
     format_id: result.formatId,
     parse_state: getParseState(result),
-    width_mm: summary.widthMm,
-    height_mm: summary.heightMm,
-    stitch_count: summary.stitchCount,
-    jump_count: summary.jumpCount,
-    trim_count: summary.trimCount,
-    color_change_count: Math.max(summary.threads.length - 1, 0),
-    metadata: JSON.stringify(summary.metadata),
+    width_mm: size.widthMm,
+    height_mm: size.heightMm,
+    stitch_count: stitchCount,
+    jump_count: pattern?.jumpCount ?? 0,
+    trim_count: pattern?.trimCount ?? 0,
+    color_change_count: Math.max(threads.length - 1, 0),
+    metadata: JSON.stringify(metadata),
   };
 }
 

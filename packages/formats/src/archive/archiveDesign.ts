@@ -1,6 +1,7 @@
-import { getSizeMm, type PatternThread, type SizeMm } from '@tambour/pattern';
+import type { PatternThread, SizeMm } from '@tambour/pattern';
 
 import type { DesignReadResult } from '../reading/readDesign';
+import { summarizeDesign } from '../reading/summarizeDesign';
 import type { FormatId } from '../registry';
 import type { ArchiveEntry } from './archiveEntry';
 
@@ -25,12 +26,9 @@ export interface ArchiveDesign {
 }
 
 export function createArchiveFile(entry: ArchiveEntry, result: DesignReadResult): ArchiveFile {
-  const { widthMm, heightMm, stitchCount, threads } =
-    result.outcome === 'previewOnly'
-      ? result.preview
-      : { ...result.pattern, ...getSizeMm(result.pattern.bounds) };
+  const { size, stitchCount, threads } = summarizeDesign(result);
   const { formatId, outcome } = result;
-  return { entry, formatId, outcome, size: { widthMm, heightMm }, stitchCount, threads };
+  return { entry, formatId, outcome, size, stitchCount, threads };
 }
 
 export function hasOwnColors({ threads }: ArchiveFile): boolean {

@@ -1,5 +1,3 @@
-import { getSizeMm } from '@tambour/pattern';
-
 import { listFormats, splitFileName, type FormatEntry, type FormatId } from '../registry';
 import { isColorSidecarName } from '../sidecars';
 import { parseOrNull } from './byteCursor';
@@ -7,6 +5,7 @@ import { DesignReadError } from './designReadError';
 import { hasForeignSignature } from './foreignFiles';
 import { MAX_FILE_BYTE_SIZE, MAX_SIDE_MM } from './limits';
 import type { PreviewResult, StitchResult } from './readerResult';
+import { summarizeDesign } from './summarizeDesign';
 
 export type DesignReadResult = (StitchResult | PreviewResult) & { formatId: FormatId };
 
@@ -27,8 +26,7 @@ export function readDesign(bytes: Uint8Array, fileName: string): DesignReadResul
     if (result.outcome === 'empty') {
       throw new DesignReadError('empty', `The ${id} file has no stitches.`);
     }
-    const { widthMm, heightMm } =
-      result.outcome === 'previewOnly' ? result.preview : getSizeMm(result.pattern.bounds);
+    const { widthMm, heightMm } = summarizeDesign(result).size;
     if (Math.max(widthMm, heightMm) > MAX_SIDE_MM) {
       throw new DesignReadError(
         'dimensionsTooLarge',

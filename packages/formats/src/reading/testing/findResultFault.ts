@@ -1,13 +1,11 @@
-import { getSizeMm } from '@tambour/pattern';
-
 import { MAX_COMMAND_COUNT, MAX_SIDE_MM } from '../limits';
 import type { DesignReadResult } from '../readDesign';
+import { summarizeDesign } from '../summarizeDesign';
 
 /** Describes the first guarantee of `readDesign` that `result` breaks, or returns null. */
 export function findResultFault(result: DesignReadResult): string | null {
-  const isPreview = result.outcome === 'previewOnly';
-  const { threads, stitchCount } = isPreview ? result.preview : result.pattern;
-  const { widthMm, heightMm } = isPreview ? result.preview : getSizeMm(result.pattern.bounds);
+  const { size, threads, stitchCount } = summarizeDesign(result);
+  const { widthMm, heightMm } = size;
 
   if (![widthMm, heightMm].every((sideMm) => sideMm >= 0 && sideMm <= MAX_SIDE_MM)) {
     return `The size is ${widthMm} × ${heightMm} mm.`;
@@ -15,7 +13,7 @@ export function findResultFault(result: DesignReadResult): string | null {
   if (threads.length === 0 || !threads.every(({ hex }) => /^#[0-9A-F]{6}$/.test(hex))) {
     return `The threads are ${JSON.stringify(threads)}.`;
   }
-  if (isPreview) return null;
+  if (result.outcome === 'previewOnly') return null;
 
   const { x, y, kinds } = result.pattern;
   if (stitchCount < 1 || kinds.length > MAX_COMMAND_COUNT) {
