@@ -1,4 +1,10 @@
-import { getSizeMm, type SizeMm, type StitchPattern } from '@tambour/pattern';
+import {
+  getSizeMm,
+  rotateSize,
+  type RotationDegrees,
+  type SizeMm,
+  type StitchPattern,
+} from '@tambour/pattern';
 
 export interface StitchSource {
   kind: 'stitches';
@@ -12,17 +18,14 @@ export interface PictureSource extends SizeMm {
   kind: 'picture';
   /** A JPEG or BMP file; null draws nothing. */
   imageBytes: Uint8Array | null;
-  /** Clockwise, a multiple of 90. */
-  rotationDegrees: number;
+  rotationDegrees: RotationDegrees;
 }
 
 export type RenderSource = StitchSource | PictureSource;
 
 /** The size as drawn, after rotation. */
 export function getSourceSizeMm(source: RenderSource): SizeMm {
-  if (source.kind === 'stitches') return getSizeMm(source.pattern.bounds);
-  const { widthMm, heightMm, rotationDegrees } = source;
-  return rotationDegrees % 180 === 0
-    ? { widthMm, heightMm }
-    : { widthMm: heightMm, heightMm: widthMm };
+  return source.kind === 'stitches'
+    ? getSizeMm(source.pattern.bounds)
+    : rotateSize(source, source.rotationDegrees);
 }

@@ -3,7 +3,13 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { formatThreadName, getEffectiveThread, getSpoolThread } from '../designs/threadDisplay';
+import {
+  formatThreadName,
+  getEffectiveThread,
+  getSpoolThread,
+  MACHINE_FUNCTION_NOTE,
+  STOP_LABEL,
+} from '../designs/threadDisplay';
 import { createThemedStyles } from '../theme/createThemedStyles';
 import { spacing } from '../theme/metrics';
 import type { DesignThread } from '../types/design';
@@ -60,7 +66,7 @@ export function ThreadRow({ thread, isStop, onPress }: ThreadRowProps): ReactEle
         ))}
         {isStop && (
           <View style={styles.tag}>
-            <Tag label="Stop, same thread" tone="neutral" />
+            <Tag label={STOP_LABEL} tone="neutral" />
           </View>
         )}
       </View>
@@ -89,7 +95,7 @@ export function ThreadRow({ thread, isStop, onPress }: ThreadRowProps): ReactEle
 
 function listThreadDetails(thread: DesignThread): string[] {
   const { source, override, match } = thread;
-  if (source.machineFunction) return ['Machine step, not a thread'];
+  if (source.machineFunction) return [MACHINE_FUNCTION_NOTE];
 
   const { hex, brand } = getEffectiveThread(thread);
   if (!override && !match) {

@@ -7,6 +7,10 @@ import {
 import type { ChartThread } from '@tambour/threads';
 
 import type { DesignThread } from '../types/design';
+import { formatChartName } from './chartText';
+
+export const STOP_LABEL = 'Stop, same thread';
+export const MACHINE_FUNCTION_NOTE = 'Machine step, not a thread';
 
 /** The color that the canvas, thumbnail, matching and export use. */
 export function getThreadHex({ source, override }: DesignThread): string {
@@ -22,14 +26,9 @@ export function isStopThread(threads: readonly DesignThread[], index: number): b
   return isStopBlock(neighbors, neighbors.length - 1);
 }
 
-export function convertChartThread({
-  hex,
-  brand,
-  productLine,
-  code,
-  name,
-}: ChartThread): PatternThread {
-  return createThread(hex, { brand: `${brand} ${productLine}`, code, name: name || null });
+function convertChartThread(chartThread: ChartThread): PatternThread {
+  const { hex, code, name } = chartThread;
+  return createThread(hex, { brand: formatChartName(chartThread), code, name: name || null });
 }
 
 /** The recolor if there is one, else the file's thread. */

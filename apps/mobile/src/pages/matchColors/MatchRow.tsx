@@ -10,7 +10,12 @@ import { Tag } from '../../components/Tag';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { formatChartName, formatDeltaE } from '../../designs/chartText';
-import { formatThreadName, getSpoolThread, hasAssumedColor } from '../../designs/threadDisplay';
+import {
+  formatThreadName,
+  getSpoolThread,
+  hasAssumedColor,
+  MACHINE_FUNCTION_NOTE,
+} from '../../designs/threadDisplay';
 import { isMachineFunction } from '../../designs/threadEdits';
 import { createThemedStyles } from '../../theme/createThemedStyles';
 import { spacing } from '../../theme/metrics';
@@ -85,7 +90,7 @@ export function MatchRow(props: MatchRowProps): ReactElement {
 
 function describeMatch(thread: DesignThread): string {
   const { match } = thread;
-  if (isMachineFunction(thread)) return 'Machine step, not a thread';
+  if (isMachineFunction(thread)) return MACHINE_FUNCTION_NOTE;
   if (match === null) return 'Not matched yet';
   return `${formatChartName(match.thread)} · ${formatDeltaE(match.deltaE)}`;
 }

@@ -5,6 +5,7 @@ import {
   getSpoolThread,
   getThreadHex,
   isStopThread,
+  STOP_LABEL,
 } from '../../designs/threadDisplay';
 import type { DesignThread } from '../../types/design';
 
@@ -25,7 +26,7 @@ export function createWorksheetRows(threads: readonly DesignThread[]): Worksheet
       return { ...step, hex: null, matchHex: null, brand: null, notes: ['Machine step'] };
     }
     const notes = [
-      isStopThread(threads, index) ? 'Stop, same thread' : null,
+      isStopThread(threads, index) ? STOP_LABEL : null,
       describeReplacedSource(thread),
     ];
     return {

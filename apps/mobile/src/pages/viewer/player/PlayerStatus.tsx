@@ -10,6 +10,7 @@ import {
   getEffectiveThread,
   getThreadHex,
   isStopThread,
+  STOP_LABEL,
 } from '../../../designs/threadDisplay';
 import { spacing } from '../../../theme/metrics';
 import { MAX_BAR_FONT_SCALE } from '../../../theme/typography';
@@ -31,7 +32,7 @@ function describeBlock(
 ): { noun: string; name: string } {
   const thread = getEffectiveThread(threads[index]);
   if (thread.machineFunction) return { noun: 'Step', name: formatThreadName(thread) };
-  if (isStopThread(threads, index)) return { noun: 'Step', name: 'Stop, same thread' };
+  if (isStopThread(threads, index)) return { noun: 'Step', name: STOP_LABEL };
   return { noun: 'Thread', name: formatThreadName(thread) };
 }
 
