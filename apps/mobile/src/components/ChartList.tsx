@@ -6,6 +6,7 @@ import { useState, type ReactElement } from 'react';
 import { formatChartName } from '../designs/chartText';
 import { CardSectionList, type CardSection } from './CardSectionList';
 import { EmptyState } from './EmptyState';
+import { groupByBrand } from './groupByBrand';
 import { ListRow, type ListRowProps } from './ListRow';
 import { SearchField } from './SearchField';
 import { Tag } from './Tag';
@@ -19,7 +20,7 @@ export function ChartList({ getRowProps }: ChartListProps): ReactElement {
   const [query, setQuery] = useState('');
   return (
     <CardSectionList
-      sections={groupByBrand(searchThreadCharts(query))}
+      sections={createBrandSections(searchThreadCharts(query))}
       getItemKey={(chart) => chart.id}
       header={<SearchField label="Search brands" query={query} onChange={setQuery} />}
       emptyState={
@@ -46,10 +47,10 @@ export function ChartList({ getRowProps }: ChartListProps): ReactElement {
   );
 }
 
-function groupByBrand(charts: readonly ThreadChart[]): CardSection<ThreadChart>[] {
-  return [...new Set(charts.map(({ brand }) => brand))].map((brand) => ({
+function createBrandSections(charts: readonly ThreadChart[]): CardSection<ThreadChart>[] {
+  return groupByBrand(charts).map(({ brand, items }) => ({
     key: brand,
     title: brand,
-    data: charts.filter((chart) => chart.brand === brand),
+    data: items,
   }));
 }

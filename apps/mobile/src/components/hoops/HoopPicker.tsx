@@ -11,10 +11,10 @@ import {
 import { useHoopStore } from '../../contexts/StoreContext';
 import { spacing } from '../../theme/metrics';
 import { Card, CardSegment } from '../Card';
+import { groupByBrand } from '../groupByBrand';
 import { ListRow } from '../ListRow';
 import { PAGE_LIST_PROPS } from '../screen/ScrollContent';
 import { SectionTitle } from '../Section';
-import { groupHoopsByBrand } from './groupHoopsByBrand';
 import { HoopRow } from './HoopRow';
 
 /** The space left above the selected row, which shows its section title or its neighbor. */
@@ -68,8 +68,8 @@ export function HoopPicker(props: HoopPickerProps): ReactElement {
           onPress={props.onEditOwnedHoops}
         />
       </Card>
-      {groupHoopsByBrand(otherHoops).map((group) => (
-        <HoopGroup key={group.brand} title={group.brand} hoops={group.hoops} {...groupProps} />
+      {groupByBrand(otherHoops).map((group) => (
+        <HoopGroup key={group.brand} title={group.brand} hoops={group.items} {...groupProps} />
       ))}
     </ScrollView>
   );

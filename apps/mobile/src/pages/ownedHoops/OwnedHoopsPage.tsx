@@ -3,7 +3,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import type { ReactElement } from 'react';
 
 import { Button } from '../../components/Button';
-import { groupHoopsByBrand } from '../../components/hoops/groupHoopsByBrand';
+import { groupByBrand } from '../../components/groupByBrand';
 import { HoopRow } from '../../components/hoops/HoopRow';
 import { PageIntroduction } from '../../components/PageIntroduction';
 import { Screen } from '../../components/screen/Screen';
@@ -43,7 +43,7 @@ export function OwnedHoopsPage({ navigation }: PageProps<'OwnedHoops'>): ReactEl
             ))}
           </Section>
         )}
-        {groupHoopsByBrand(listHoops()).map(({ brand, hoops }) => (
+        {groupByBrand(listHoops()).map(({ brand, items: hoops }) => (
           <Section key={brand} title={brand}>
             {hoops.map((hoop) => {
               const isOwned = ownedHoops.some(({ id }) => id === hoop.id);
