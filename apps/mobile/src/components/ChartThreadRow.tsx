@@ -1,9 +1,7 @@
 import type { ChartThread } from '@tambour/threads';
-import SearchX from 'lucide-react-native/icons/search-x';
 import type { ReactElement } from 'react';
 
 import { formatChartName, formatChartThreadName } from '../designs/chartText';
-import { EmptyState } from './EmptyState';
 import { ListRow } from './ListRow';
 import { ThreadSwatch } from './ThreadSwatch';
 
@@ -30,16 +28,6 @@ export function ChartThreadRow({
       leading={<ThreadSwatch hex={thread.hex} />}
       accessibilityLabel={`${title}, ${subtitle ?? formatChartName(thread)}`}
       {...rowProps}
-    />
-  );
-}
-
-export function NoThreadsFound(): ReactElement {
-  return (
-    <EmptyState
-      icon={SearchX}
-      title="No threads found"
-      description="Try the number on the spool, or a color name such as “navy”."
     />
   );
 }

@@ -1,8 +1,6 @@
 import type { ArchiveFile } from '@tambour/formats';
 import { rotateFitOutline, type FitOutline, type Hoop, type HoopFitVerdict } from '@tambour/hoops';
-import { useMemo } from 'react';
 
-import { useHoopStore, useSettingsStore } from '../../contexts/StoreContext';
 import { checkDesignFit } from '../../designs/designFit';
 import { getParseState } from '../../storage/parseSource';
 import type { Tone } from '../../theme/colors';
@@ -12,19 +10,6 @@ export interface FitLabel {
   tone: Tone;
   /** True when the design fits as it is, or after a rotation. */
   canFit: boolean;
-}
-
-/** My hoops and the default hoop, the smallest first. */
-export function useUserHoops(): Hoop[] {
-  const defaultHoopId = useSettingsStore((state) => state.settings.defaultHoopId);
-  const hoops = useHoopStore((state) => state.hoops);
-  const ownedHoops = useHoopStore((state) => state.ownedHoops);
-  return useMemo(() => {
-    const userHoopIds = [defaultHoopId, ...ownedHoops.map(({ id }) => id)];
-    return hoops
-      .filter(({ id }) => userHoopIds.includes(id))
-      .sort((left, right) => left.widthMm * left.heightMm - right.widthMm * right.heightMm);
-  }, [defaultHoopId, hoops, ownedHoops]);
 }
 
 /** Names the first of `hoops` that holds the design. Null when `hoops` is empty. */

@@ -2,7 +2,8 @@ import type { ArchiveDesign, ArchiveFile, FormatId } from '@tambour/formats';
 import { useCallback, useMemo, useState } from 'react';
 
 import type { ArchiveSessionState } from '../../stores/archiveSession';
-import { describeFit, useUserHoops, type FitLabel } from './archiveFit';
+import { describeFit, type FitLabel } from './archiveFit';
+import { useUserHoops } from './useUserHoops';
 
 export interface DesignChoice {
   design: ArchiveDesign;

@@ -6,8 +6,9 @@ import { StyleSheet, View } from 'react-native';
 
 import { Button } from '../../components/Button';
 import { CardSectionList } from '../../components/CardSectionList';
-import { ChartThreadRow, NoThreadsFound } from '../../components/ChartThreadRow';
+import { ChartThreadRow } from '../../components/ChartThreadRow';
 import { Chip } from '../../components/Chip';
+import { NoThreadsFound } from '../../components/NoThreadsFound';
 import { Screen } from '../../components/screen/Screen';
 import { SearchField } from '../../components/SearchField';
 import { formatChartName } from '../../designs/chartText';

@@ -5,9 +5,10 @@ import { useDeferredValue, useMemo, useState, type ReactElement } from 'react';
 
 import { Button } from '../../components/Button';
 import { CardSectionList } from '../../components/CardSectionList';
-import { ChartThreadRow, NoThreadsFound } from '../../components/ChartThreadRow';
+import { ChartThreadRow } from '../../components/ChartThreadRow';
 import { EmptyState } from '../../components/EmptyState';
 import { ListRow } from '../../components/ListRow';
+import { NoThreadsFound } from '../../components/NoThreadsFound';
 import { Screen } from '../../components/screen/Screen';
 import { SearchField } from '../../components/SearchField';
 import { formatChartName } from '../../designs/chartText';

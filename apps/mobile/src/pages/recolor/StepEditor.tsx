@@ -2,8 +2,9 @@ import { getThreadKey } from '@tambour/threads';
 import { useDeferredValue, useState, type ReactElement } from 'react';
 
 import { CardSectionList } from '../../components/CardSectionList';
-import { ChartThreadRow, NoThreadsFound } from '../../components/ChartThreadRow';
+import { ChartThreadRow } from '../../components/ChartThreadRow';
 import { HexColorField } from '../../components/HexColorField';
+import { NoThreadsFound } from '../../components/NoThreadsFound';
 import { SearchField } from '../../components/SearchField';
 import { SegmentedControl } from '../../components/SegmentedControl';
 import { getThreadHex } from '../../designs/threadDisplay';
