@@ -1,3 +1,4 @@
+import type { Renderer } from '@tambour/renderer';
 import { createContext } from 'react';
 import { useStore, type StoreApi } from 'zustand';
 
@@ -30,4 +31,8 @@ export const useOwnedThreadStore = createStoreHook((stores) => stores.ownedThrea
 
 export function useSettings(): Settings {
   return useSettingsStore((state) => state.settings);
+}
+
+export function useRenderer(): Renderer {
+  return useStores().renderer;
 }

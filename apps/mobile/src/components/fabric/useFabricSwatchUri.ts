@@ -1,8 +1,8 @@
 import type { Renderer } from '@tambour/renderer';
 import { useEffect, useState } from 'react';
 
-import { useRenderer } from '../../contexts/RendererContext';
 import { useServices } from '../../contexts/ServicesContext';
+import { useRenderer } from '../../contexts/StoreContext';
 import type { FileStore } from '../../types/services';
 
 const SWATCH_DIRECTORY = 'fabrics';

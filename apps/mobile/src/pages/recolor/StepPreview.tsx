@@ -5,7 +5,7 @@ import { useEffect, useState, type ReactElement } from 'react';
 import { Image, StyleSheet, View } from 'react-native';
 
 import { DesignThumbnail } from '../../components/DesignThumbnail';
-import { useRenderer } from '../../contexts/RendererContext';
+import { useRenderer } from '../../contexts/StoreContext';
 import { getThreadHex } from '../../designs/threadDisplay';
 import { useOpenDesign } from '../../designs/useOpenDesign';
 import { radius } from '../../theme/metrics';

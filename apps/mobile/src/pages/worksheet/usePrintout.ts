@@ -4,9 +4,8 @@ import type { Renderer, RenderSource } from '@tambour/renderer';
 import type { Printout, PrintoutPicture } from '@tambour/worksheet';
 import { useCallback } from 'react';
 
-import { useRenderer } from '../../contexts/RendererContext';
 import { useServices } from '../../contexts/ServicesContext';
-import { useSettings } from '../../contexts/StoreContext';
+import { useRenderer, useSettings } from '../../contexts/StoreContext';
 import { DAMAGED_FILE_MESSAGE } from '../../designs/designText';
 import { useHoopFit } from '../../designs/useHoopFit';
 import { useOpenDesign } from '../../designs/useOpenDesign';

@@ -5,7 +5,7 @@ import { useMemo, type ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 import { useDerivedValue, type SharedValue } from 'react-native-reanimated';
 
-import { useRenderer } from '../../../contexts/RendererContext';
+import { useRenderer } from '../../../contexts/StoreContext';
 import type { Playback } from '../player/playbackStore';
 import { CANVAS_COLORS } from './canvasColors';
 import { DesignLayers, type RenderProgress } from './DesignLayers';
