@@ -53,7 +53,7 @@ export function Menu({ items, onClose }: MenuProps): ReactElement {
         style={StyleSheet.absoluteFill}
       />
       <View role="menu" style={styles.menu}>
-        <ScrollView bounces={false}>
+        <ScrollView bounces={false} style={styles.list}>
           {items.map(({ label, icon, onPress, isDestructive }) => (
             <Touchable
               key={label}
@@ -91,6 +91,8 @@ const useStyles = createThemedStyles((colors) => ({
     backgroundColor: colors.surface,
     boxShadow: FLOATING_SHADOW,
   },
+  // Under Yoga, a ScrollView's default flexGrow would stretch the menu to the bottom of the screen.
+  list: { flexGrow: 0 },
   item: {
     minHeight: 52,
     flexDirection: 'row',
