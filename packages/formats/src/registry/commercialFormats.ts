@@ -17,7 +17,6 @@ export const COMMERCIAL_FORMATS: readonly FormatEntry[] = [
   {
     id: 'tbf',
     label: 'Tajima TBF',
-    vendor: 'Tajima',
     extensions: ['tbf'],
     colorSupport: 'rgb',
     matchesSignature: hasTbfHeader,
@@ -26,7 +25,6 @@ export const COMMERCIAL_FORMATS: readonly FormatEntry[] = [
   {
     id: 't01',
     label: 'Tajima T01',
-    vendor: 'Tajima',
     extensions: ['t01'],
     colorSupport: 'none',
     read: readT01,
@@ -34,7 +32,6 @@ export const COMMERCIAL_FORMATS: readonly FormatEntry[] = [
   {
     id: 'tap',
     label: 'Happy TAP',
-    vendor: 'Happy',
     extensions: ['tap'],
     colorSupport: 'none',
     read: readTap,
@@ -42,7 +39,6 @@ export const COMMERCIAL_FORMATS: readonly FormatEntry[] = [
   {
     id: 'exy',
     label: 'Eltac EXY',
-    vendor: 'Eltac',
     extensions: ['exy'],
     colorSupport: 'none',
     read: readExy,
@@ -50,7 +46,6 @@ export const COMMERCIAL_FORMATS: readonly FormatEntry[] = [
   {
     id: 'stx',
     label: 'Data Stitch STX',
-    vendor: 'Data Stitch',
     extensions: ['stx'],
     colorSupport: 'none',
     matchesSignature: createSignatureTest('STX'),
@@ -59,7 +54,6 @@ export const COMMERCIAL_FORMATS: readonly FormatEntry[] = [
   {
     id: 'dsb',
     label: 'Barudan DSB',
-    vendor: 'Barudan',
     extensions: ['dsb'],
     colorSupport: 'none',
     matchesSignature: hasDstLabel,
@@ -69,7 +63,6 @@ export const COMMERCIAL_FORMATS: readonly FormatEntry[] = [
   {
     id: 'dat',
     label: 'Barudan or Sunstar DAT',
-    vendor: 'Barudan, Sunstar',
     extensions: ['dat'],
     colorSupport: 'none',
     read: readDat,
@@ -77,7 +70,6 @@ export const COMMERCIAL_FORMATS: readonly FormatEntry[] = [
   {
     id: 'dsz',
     label: 'ZSK DSZ',
-    vendor: 'ZSK',
     extensions: ['dsz'],
     colorSupport: 'none',
     // Only the extension tells GT from DSZ.
@@ -88,7 +80,6 @@ export const COMMERCIAL_FORMATS: readonly FormatEntry[] = [
   {
     id: 'zxy',
     label: 'ZSK ZXY',
-    vendor: 'ZSK',
     extensions: ['zxy', 'z01'],
     colorSupport: 'rgb',
     read: readZxy,
@@ -96,7 +87,6 @@ export const COMMERCIAL_FORMATS: readonly FormatEntry[] = [
   {
     id: 'fxy',
     label: 'Fortron FXY',
-    vendor: 'Fortron',
     extensions: ['fxy'],
     colorSupport: 'none',
     read: readFxy,
@@ -104,7 +94,6 @@ export const COMMERCIAL_FORMATS: readonly FormatEntry[] = [
   {
     id: 'gt',
     label: 'Gold Thread GT',
-    vendor: 'Gold Thread',
     extensions: ['gt'],
     colorSupport: 'none',
     read: readGt,
@@ -112,7 +101,6 @@ export const COMMERCIAL_FORMATS: readonly FormatEntry[] = [
   {
     id: '10o',
     label: 'Toyota 10O',
-    vendor: 'Toyota',
     extensions: ['10o'],
     colorSupport: 'none',
     read: read10o,
@@ -120,7 +108,6 @@ export const COMMERCIAL_FORMATS: readonly FormatEntry[] = [
   {
     id: '100',
     label: 'Toyota 100',
-    vendor: 'Toyota',
     extensions: ['100', '101'],
     colorSupport: 'none',
     read: read100,
@@ -128,7 +115,6 @@ export const COMMERCIAL_FORMATS: readonly FormatEntry[] = [
   {
     id: 'inb',
     label: 'Inbro INB',
-    vendor: 'Inbro',
     extensions: ['inb'],
     colorSupport: 'none',
     read: readInb,
@@ -136,7 +122,6 @@ export const COMMERCIAL_FORMATS: readonly FormatEntry[] = [
   {
     id: 'sst',
     label: 'Sunstar SST',
-    vendor: 'Sunstar',
     extensions: ['sst'],
     colorSupport: 'none',
     read: readSst,
@@ -144,7 +129,6 @@ export const COMMERCIAL_FORMATS: readonly FormatEntry[] = [
   {
     id: 'bro',
     label: 'Bits & Volts BRO',
-    vendor: 'Bits & Volts',
     extensions: ['bro'],
     colorSupport: 'none',
     read: readBro,
@@ -152,7 +136,6 @@ export const COMMERCIAL_FORMATS: readonly FormatEntry[] = [
   {
     id: 'mit',
     label: 'Mitsubishi MIT',
-    vendor: 'Mitsubishi',
     extensions: ['mit'],
     colorSupport: 'none',
     read: readMit,
@@ -160,7 +143,6 @@ export const COMMERCIAL_FORMATS: readonly FormatEntry[] = [
   {
     id: 'new',
     label: 'Ameco NEW',
-    vendor: 'Ameco',
     extensions: ['new'],
     colorSupport: 'none',
     read: readNew,
@@ -168,7 +150,6 @@ export const COMMERCIAL_FORMATS: readonly FormatEntry[] = [
   {
     id: 'stc',
     label: 'Gunold STC',
-    vendor: 'Gunold',
     extensions: ['stc'],
     colorSupport: 'none',
     read: readStc,
@@ -176,7 +157,6 @@ export const COMMERCIAL_FORMATS: readonly FormatEntry[] = [
   {
     id: 'zhs',
     label: 'Zeng Hsing ZHS',
-    vendor: 'Zeng Hsing',
     extensions: ['zhs'],
     colorSupport: 'rgb',
     matchesSignature: createSignatureTest('HSING'),

@@ -16,7 +16,6 @@ export interface FormatEntry {
   id: FormatId;
   /** For users, such as "Brother PES". */
   label: string;
-  vendor: string;
   /** Lower-case, without the dot. The first is the customary one. */
   extensions: readonly string[];
   colorSupport: ColorSupport;

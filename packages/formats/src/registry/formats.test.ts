@@ -44,5 +44,5 @@ test("each format's id is its customary extension", () => {
 });
 
 test('getFormat finds an entry by id', () => {
-  expect(getFormat('pes')).toMatchObject({ label: 'Brother PES', vendor: 'Brother' });
+  expect(getFormat('pes')).toMatchObject({ id: 'pes', label: 'Brother PES' });
 });

@@ -16,7 +16,6 @@ export const HOME_FORMATS: readonly FormatEntry[] = [
   {
     id: 'phb',
     label: 'Brother PHB',
-    vendor: 'Brother',
     extensions: ['phb'],
     colorSupport: 'palette',
     matchesSignature: createSignatureTest('#PHB'),
@@ -25,7 +24,6 @@ export const HOME_FORMATS: readonly FormatEntry[] = [
   {
     id: 'phc',
     label: 'Brother PHC',
-    vendor: 'Brother',
     extensions: ['phc'],
     colorSupport: 'palette',
     matchesSignature: createSignatureTest('#PHC'),
@@ -34,7 +32,6 @@ export const HOME_FORMATS: readonly FormatEntry[] = [
   {
     id: 'jef+',
     label: 'Janome JEF+',
-    vendor: 'Janome',
     extensions: ['jef+'],
     colorSupport: 'palette',
     matchesSignature: hasJefPlusHeader,
@@ -43,7 +40,6 @@ export const HOME_FORMATS: readonly FormatEntry[] = [
   {
     id: 'jpx',
     label: 'Janome JPX',
-    vendor: 'Janome',
     extensions: ['jpx'],
     colorSupport: 'none',
     read: readJpx,
@@ -51,7 +47,6 @@ export const HOME_FORMATS: readonly FormatEntry[] = [
   {
     id: 'sew',
     label: 'Janome SEW',
-    vendor: 'Janome, Elna',
     extensions: ['sew'],
     colorSupport: 'palette',
     read: readSew,
@@ -59,7 +54,6 @@ export const HOME_FORMATS: readonly FormatEntry[] = [
   {
     id: 'emd',
     label: 'Elna EMD',
-    vendor: 'Elna',
     extensions: ['emd'],
     colorSupport: 'none',
     matchesSignature: createSignatureTest('JEMD0'),
@@ -68,7 +62,6 @@ export const HOME_FORMATS: readonly FormatEntry[] = [
   {
     id: 'hus',
     label: 'Husqvarna Viking HUS',
-    vendor: 'Husqvarna Viking',
     extensions: ['hus'],
     colorSupport: 'palette',
     matchesSignature: createSignatureTest('\x5D\xFC\xC8\0', '\x5B\xAF\xC8\0'),
@@ -77,7 +70,6 @@ export const HOME_FORMATS: readonly FormatEntry[] = [
   {
     id: 'vip',
     label: 'Husqvarna Viking VIP',
-    vendor: 'Husqvarna Viking, Pfaff',
     extensions: ['vip'],
     colorSupport: 'rgb',
     matchesSignature: createSignatureTest('\x5D\xFC\x90\x01'),
@@ -86,7 +78,6 @@ export const HOME_FORMATS: readonly FormatEntry[] = [
   {
     id: 'shv',
     label: 'Husqvarna Viking SHV',
-    vendor: 'Husqvarna Viking',
     extensions: ['shv'],
     colorSupport: 'palette',
     read: readShv,
@@ -94,7 +85,6 @@ export const HOME_FORMATS: readonly FormatEntry[] = [
   {
     id: 'vp4',
     label: 'Husqvarna Viking VP4',
-    vendor: 'Husqvarna Viking, Pfaff',
     extensions: ['vp4'],
     colorSupport: 'rgb',
     matchesSignature: createSignatureTest('%Vp4%'),
@@ -103,7 +93,6 @@ export const HOME_FORMATS: readonly FormatEntry[] = [
   {
     id: 'csd',
     label: 'Singer CSD',
-    vendor: 'Singer',
     extensions: ['csd'],
     colorSupport: 'rgb',
     matchesSignature: createSignatureTest(CSD_SIGNATURE),
@@ -113,7 +102,6 @@ export const HOME_FORMATS: readonly FormatEntry[] = [
   {
     id: 'pcs',
     label: 'Pfaff PCS',
-    vendor: 'Pfaff',
     extensions: ['pcs', 'pcd', 'pcq'],
     colorSupport: 'rgb',
     read: readPcs,
@@ -121,7 +109,6 @@ export const HOME_FORMATS: readonly FormatEntry[] = [
   {
     id: 'pcm',
     label: 'Pfaff PCM',
-    vendor: 'Pfaff',
     extensions: ['pcm'],
     colorSupport: 'palette',
     read: readPcm,
@@ -129,7 +116,6 @@ export const HOME_FORMATS: readonly FormatEntry[] = [
   {
     id: 'ksm',
     label: 'Pfaff KSM',
-    vendor: 'Pfaff',
     extensions: ['ksm'],
     colorSupport: 'none',
     read: readKsm,
@@ -137,7 +123,6 @@ export const HOME_FORMATS: readonly FormatEntry[] = [
   {
     id: 'max',
     label: 'Pfaff MAX',
-    vendor: 'Pfaff',
     extensions: ['max'],
     colorSupport: 'none',
     matchesSignature: createSignatureTest('VCSM'),
@@ -146,7 +131,6 @@ export const HOME_FORMATS: readonly FormatEntry[] = [
   {
     id: 'spx',
     label: 'Pfaff SPX',
-    vendor: 'Pfaff',
     extensions: ['spx'],
     colorSupport: 'none',
     matchesSignature: createSignatureTest('%spx%'),

@@ -8,7 +8,6 @@ export const PREVIEW_FORMATS: readonly FormatEntry[] = [
   {
     id: 'emb',
     label: 'Wilcom EMB',
-    vendor: 'Wilcom, Hatch',
     extensions: ['emb'],
     colorSupport: 'rgb',
     matchesSignature: (bytes, extension) =>
@@ -19,7 +18,6 @@ export const PREVIEW_FORMATS: readonly FormatEntry[] = [
   {
     id: 'art',
     label: 'Bernina ART',
-    vendor: 'Bernina',
     extensions: ['art'],
     colorSupport: 'rgb',
     matchesSignature: (bytes, extension) =>

@@ -28,7 +28,6 @@ export const WRITABLE_FORMATS: readonly FormatEntry[] = [
   {
     id: 'pes',
     label: 'Brother PES',
-    vendor: 'Brother',
     extensions: ['pes'],
     colorSupport: 'rgb',
     matchesSignature: createSignatureTest('#PES'),
@@ -38,7 +37,6 @@ export const WRITABLE_FORMATS: readonly FormatEntry[] = [
   {
     id: 'jef',
     label: 'Janome JEF',
-    vendor: 'Janome',
     extensions: ['jef', 'ptn'],
     colorSupport: 'palette',
     matchesSignature: hasJefHeader,
@@ -48,7 +46,6 @@ export const WRITABLE_FORMATS: readonly FormatEntry[] = [
   {
     id: 'dst',
     label: 'Tajima DST',
-    vendor: 'Tajima',
     extensions: ['dst'],
     colorSupport: 'none',
     matchesSignature: hasDstLabel,
@@ -59,7 +56,6 @@ export const WRITABLE_FORMATS: readonly FormatEntry[] = [
   {
     id: 'exp',
     label: 'Melco EXP',
-    vendor: 'Melco, Bernina',
     extensions: ['exp'],
     colorSupport: 'none',
     read: readExp,
@@ -68,7 +64,6 @@ export const WRITABLE_FORMATS: readonly FormatEntry[] = [
   {
     id: 'vp3',
     label: 'Husqvarna Viking VP3',
-    vendor: 'Husqvarna Viking, Pfaff',
     extensions: ['vp3'],
     colorSupport: 'rgb',
     matchesSignature: createSignatureTest('%vsm%'),
@@ -78,7 +73,6 @@ export const WRITABLE_FORMATS: readonly FormatEntry[] = [
   {
     id: 'xxx',
     label: 'Singer XXX',
-    vendor: 'Singer, Compucon',
     extensions: ['xxx'],
     colorSupport: 'rgb',
     read: readXxx,
@@ -87,7 +81,6 @@ export const WRITABLE_FORMATS: readonly FormatEntry[] = [
   {
     id: 'pec',
     label: 'Brother PEC',
-    vendor: 'Brother',
     extensions: ['pec'],
     colorSupport: 'palette',
     matchesSignature: createSignatureTest('#PEC'),
@@ -97,7 +90,6 @@ export const WRITABLE_FORMATS: readonly FormatEntry[] = [
   {
     id: 'u01',
     label: 'Barudan U01',
-    vendor: 'Barudan',
     extensions: BARUDAN_EXTENSIONS,
     colorSupport: 'none',
     read: readU01,
