@@ -1,4 +1,4 @@
-import type { Design, DesignContent } from '../types/design';
+import type { Design, DesignContent, DesignThread } from '../types/design';
 import { readSourceFile, readStitchCache, writeStitchCache } from './designFiles';
 import { hasDesignRow, updateDesignRow, writeFitOutline } from './designRepository';
 import type { Storage } from './openStorage';
@@ -39,9 +39,23 @@ async function storeDerivedData(
   runTransaction(database, () => {
     updateDesignRow(database, designId, { ...parsedSource.columns, is_source_unreadable: 0 });
     writeFitOutline(database, designId, parsedSource.fitOutline);
-    if (listThreads(database, designId).length !== parsedSource.threads.length) {
-      replaceThreads(database, designId, parsedSource.threads);
-    }
+    replaceThreads(
+      database,
+      designId,
+      mergeThreads(listThreads(database, designId), parsedSource.threads),
+    );
   });
   await writeStitchCache(storage, designId, parsedSource.content);
+}
+
+/** Keeps the sidecar colors, recolors and matches, unless the blocks no longer correspond. */
+function mergeThreads(
+  storedThreads: readonly DesignThread[],
+  parsedThreads: readonly DesignThread[],
+): readonly DesignThread[] {
+  if (storedThreads.length !== parsedThreads.length) return parsedThreads;
+  return storedThreads.map((thread, index) => ({
+    ...thread,
+    stitchCount: parsedThreads[index].stitchCount,
+  }));
 }

@@ -7,6 +7,7 @@ import {
   startHeadlessApp,
 } from '../../../../dev/testing/storeDriver';
 import { getSourcePath, getStitchCachePath } from './storagePaths';
+import { listThreads, replaceThreads } from './threadRepository';
 
 const ROSE = createDesignFile('rose.pes');
 
@@ -46,6 +47,19 @@ describe('the stitch cache', () => {
 
     expect(content.pattern.stitchCount).toBe(101);
     expect(files.get(path)).toEqual(expectedBytes);
+  });
+
+  it("updates each thread's stitch count when it is rebuilt, and keeps the recolor", async () => {
+    const { app, design, files } = await startWithRose();
+    const { database } = app.services;
+    const override = { hex: '#0000FF', chartThread: null };
+    const [thread] = listThreads(database, design.id);
+    replaceThreads(database, design.id, [{ ...thread, stitchCount: 99, override }]);
+    files.delete(getStitchCachePath(design.id));
+
+    await loadContent(app);
+
+    expect(listThreads(database, design.id)).toMatchObject([{ stitchCount: 101, override }]);
   });
 
   it('is not needed to view a design when the storage is full', async () => {
