@@ -40,7 +40,7 @@ it("prefers the sidecar in the design's own directory", async () => {
   expect(hexes).toEqual({ 'dst/rose.dst': GREEN });
 });
 
-it('does not lend a sidecar to another design of the same name', async () => {
+it('does not attach a sidecar to another design of the same name', async () => {
   const hexes = await listSidecarHexes(
     createDesignFile('cats/01.dst'),
     createColorListFile('cats/01.edr', [GREEN]),

@@ -31,7 +31,7 @@ async function openExportPageWithMatches() {
   return services;
 }
 
-it("writes the design's turn", async () => {
+it("writes the design's rotation", async () => {
   const services = await launchApp();
   await openInViewer(services, ROSE);
   await selectMenuItem('Turn 90°');

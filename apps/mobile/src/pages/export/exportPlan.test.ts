@@ -64,7 +64,7 @@ describe('original bytes', () => {
   });
 
   it.each([
-    ['a turn', { design: { rotationDegrees: 90 } }],
+    ['a rotation', { design: { rotationDegrees: 90 } }],
     ['a recolor', { thread: { override: { hex: '#00FF00', chartThread: null } } }],
     ['a sidecar color', { thread: { source: createThread('#00FF00') } }],
     ['damage', { design: { parseState: 'damaged' } }],

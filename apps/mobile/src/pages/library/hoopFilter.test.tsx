@@ -47,7 +47,7 @@ it('hides a damaged design, whose fit is not confirmed', async () => {
   expect(listLibraryNames()).toEqual(['rose.pes']);
 });
 
-it('checks a turned design as it is turned', async () => {
+it('checks a rotated design in its rotated orientation', async () => {
   await launchWithFiles(WIDE_FILE);
   await openLibraryRow(WIDE_FILE.name);
   await selectMenuItem('Turn 90°');

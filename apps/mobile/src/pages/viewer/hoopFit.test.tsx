@@ -100,14 +100,14 @@ describe('verdict', () => {
 });
 
 describe('advice', () => {
-  it('offers a turn without turning by itself', async () => {
+  it('offers a rotation without applying it', async () => {
     await openWithHoop(WIDE_FILE, '5 × 7 in');
 
     expect(screen.getByText('Fits if turned 90°.')).toBeOnTheScreen();
     expect(screen.getByText('170.0 × 120.0 mm')).toBeOnTheScreen();
   });
 
-  it('keeps a turned design turned and fitting after a restart', async () => {
+  it('keeps the rotation and the fit after a restart', async () => {
     const services = await openWithHoop(WIDE_FILE, '5 × 7 in');
 
     await pressButton('Turn');
@@ -119,7 +119,7 @@ describe('advice', () => {
     );
   });
 
-  it('undoes a turn', async () => {
+  it('undoes a rotation', async () => {
     await openWithHoop(WIDE_FILE, '5 × 7 in');
 
     await pressButton('Turn');

@@ -22,7 +22,7 @@ async function launchInViewer() {
 
 afterEach(() => jest.restoreAllMocks());
 
-it('saves a turn with the design', async () => {
+it('saves a rotation with the design', async () => {
   const services = await launchInViewer();
 
   await selectMenuItem('Turn 90°');
@@ -31,7 +31,7 @@ it('saves a turn with the design', async () => {
   expect(screen.getByTestId('design-card')).toHaveTextContent(/30\.0 × 40\.0 mm/);
 });
 
-it('undoes a turn from the menu', async () => {
+it('undoes a rotation from the menu', async () => {
   await launchInViewer();
   await selectMenuItem('Turn 90°');
   expect(screen.getByTestId('status-strip')).toHaveTextContent(/^30\.0 × 40\.0 mm/);

@@ -39,7 +39,7 @@ export function readXxx(bytes: Uint8Array): ReaderResult {
   }
   const result = builder.build({ isDamaged: false, threads: readSlots(bytes, termination) });
   if (hasUsualHeader) return result;
-  // Random data also reaches an end record, so only the stitches can vouch for this file.
+  // Random data also reaches an end record, so the stitches must pass the plausibility checks.
   const range = { startOffset: RECORD_OFFSET, endOffset: termination.endOffset };
   const plausible = keepIfPlausible(result, bytes, range);
   return plausible && hasPlausibleStitchLengths(plausible.pattern) ? plausible : null;

@@ -78,7 +78,7 @@ function buildPixelTable(halfSide: number, scale: number, pixelCount: number): U
   return pixels;
 }
 
-/** Inks the pixel at (`column`, `row`) and the line from it, short of the line's far end. */
+/** Sets the pixel at (`column`, `row`) and the line from it, short of the line's far end. */
 function drawLine(icon: Uint8Array, column: number, row: number, spanX: number, spanY: number) {
   icon[row * ICON_STRIDE + (column >> 3)] |= 1 << (column & 7);
   const width = spanX < 0 ? -spanX : spanX;

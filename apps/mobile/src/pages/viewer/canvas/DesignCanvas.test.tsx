@@ -89,7 +89,7 @@ test('a resize keeps the zoom that the user chose', async () => {
   await waitForTransform([{ translateX: 224 }, { translateY: 195 }, { scale: 5 }]);
 });
 
-test('turning the design fits it again', async () => {
+test('rotating the design fits it again', async () => {
   await openCanvas();
   await runCanvasAction('zoomOut');
   await selectMenuItem('Turn 90°');

@@ -116,7 +116,7 @@ test('Done returns to the toolbar', async () => {
   expect(screen.getByRole('switch', { name: 'Jumps' })).toBeOnTheScreen();
 });
 
-test('turning the design closes the player', async () => {
+test('rotating the design closes the player', async () => {
   await openPlayer();
   await selectMenuItem('Turn 90°');
   expect(await screen.findByRole('switch', { name: 'Jumps' })).toBeOnTheScreen();
