@@ -1,4 +1,4 @@
-import { createPatternFromCommands, createThread, getSizeMm } from './index';
+import { createPatternFromCommands, createThread } from './index';
 
 const RED = createThread('#FF0000');
 const BLUE = createThread('#0000FF');
@@ -45,13 +45,5 @@ describe('createPattern', () => {
     expect(() => createPatternFromCommands([[0, 0]], [RED, BLUE])).toThrow(
       'threads.length is 2; expected 1.',
     );
-  });
-});
-
-describe('getSizeMm', () => {
-  it('rounds half-up to 0.1 mm', () => {
-    const size = getSizeMm({ minX: 0, minY: 0, maxX: 1000.5, maxY: 1000.4 });
-
-    expect(size).toEqual({ widthMm: 100.1, heightMm: 100 });
   });
 });

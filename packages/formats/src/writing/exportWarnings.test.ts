@@ -74,10 +74,13 @@ describe('thread names', () => {
 });
 
 describe('machine commands', () => {
-  test('DST writes a stop as a color change, and U01 keeps it', () => {
+  test('DST writes a stop as a color change', () => {
     expect(listThreadWarnings([ASSUMED, ASSUMED], 'dst')).toEqual([
       { kind: 'stopsBecomeColorChanges', count: 1 },
     ]);
+  });
+
+  test('U01 keeps a stop', () => {
     expect(listThreadWarnings([ASSUMED, ASSUMED], 'u01')).toEqual([]);
   });
 
