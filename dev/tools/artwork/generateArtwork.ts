@@ -1,8 +1,8 @@
 import { UNITS_PER_MM, type StitchPattern } from '@tambour/pattern';
+import { getSquareSideMm } from '@tambour/renderer/region';
 import path from 'node:path';
 import sharp from 'sharp';
 
-import { getSquareSideMm } from '../../../packages/renderer/src/region';
 import { assemblePattern } from '../samples/digitizing/assemblePattern';
 import { createHoopSvg, FABRIC_RADIUS } from './hoopSvg';
 import { createMonochromeSvg } from './monochromeSvg';
