@@ -80,6 +80,15 @@ module.exports = defineConfig([
       'import/no-unresolved': 'off',
     },
   },
+  {
+    files: ['{apps,packages}/**/*.{ts,tsx}'],
+    ignores: TEST_FILES,
+    languageOptions: { parserOptions: { project: 'tsconfig.json', tsconfigRootDir: __dirname } },
+    rules: {
+      '@typescript-eslint/no-floating-promises': 'error',
+      '@typescript-eslint/no-misused-promises': 'error',
+    },
+  },
   { files: ['**/*.js'], languageOptions: { globals: { ...globals.node, ...globals.jest } } },
   {
     files: ['apps/mobile/src/**', 'packages/**'],
