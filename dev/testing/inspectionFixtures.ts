@@ -20,7 +20,7 @@ export function createSingleThreadFile(name: string, commands: CommandLiteral[])
 }
 
 /** One dense spot and two long stitches, and no short ones. */
-export const FLAWED_FILE = createSingleThreadFile('flawed.pes', [
+export const STITCH_CHECK_FILE = createSingleThreadFile('flawed.pes', [
   ...Array.from({ length: 60 }, (_, index): CommandLiteral => [5 * (index % 2), 0]),
   [200, 0],
   [200, 200],

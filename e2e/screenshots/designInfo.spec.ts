@@ -1,5 +1,5 @@
 import { createDamagedFile, createDesignFile } from '../../dev/testing/designFixtures';
-import { FLAWED_FILE, PREVIEW_ONLY_FILE } from '../../dev/testing/inspectionFixtures';
+import { STITCH_CHECK_FILE, PREVIEW_ONLY_FILE } from '../../dev/testing/inspectionFixtures';
 import {
   openInViewer,
   pressButton,
@@ -42,7 +42,7 @@ test('design info states', async ({ page }) => {
 });
 
 test('stitch check', async ({ page }) => {
-  await openInViewer(page, FLAWED_FILE);
+  await openInViewer(page, STITCH_CHECK_FILE);
   await pressButton(page, 'Info');
   await pressButton(page, /^Check the stitches/);
   await expect(page.getByText('1 dense spot')).toBeVisible();

@@ -3,12 +3,12 @@ import { test as baseTest, expect } from '@playwright/test';
 /** Opens the preview with an empty Library. A page error or a request to another host fails the test. */
 export const test = baseTest.extend({
   page: async ({ page, baseURL }, runTest) => {
-    const problems: string[] = [];
-    page.on('pageerror', (error) => problems.push(`Page error: ${error.message}`));
+    const violations: string[] = [];
+    page.on('pageerror', (error) => violations.push(`Page error: ${error.message}`));
     await page.route(
       (url) => url.protocol.startsWith('http') && url.origin !== baseURL,
       (route) => {
-        problems.push(`Request to ${route.request().url()}`);
+        violations.push(`Request to ${route.request().url()}`);
         return route.abort();
       },
     );
@@ -18,7 +18,7 @@ export const test = baseTest.extend({
     await page.goto('/', { timeout: 240_000 });
     await expect(page.getByRole('heading', { name: 'Library' })).toBeVisible({ timeout: 240_000 });
     await runTest(page);
-    expect(problems).toEqual([]);
+    expect(violations).toEqual([]);
   },
 });
 

@@ -4,7 +4,7 @@ import { DESIGN_MIME_TYPE } from '../storage/outgoingFiles';
 import type { OutputDirectory } from '../types/services';
 import { deleteIfPresent } from './deviceFileStore';
 
-/** The iOS and the Android code of the rejection that reports a cancelled picker. */
+/** The iOS and the Android code of the rejection that reports a canceled picker. */
 const CANCELLATION_CODES = ['ERR_FILE_PICKING_CANCELLED', 'ERR_PICKER_CANCELLED'];
 /** Android's provider for USB drives, SD cards and internal storage. Its ids are `volume:path`. */
 const STORAGE_PROVIDER_URI = 'content://com.android.externalstorage.documents/';

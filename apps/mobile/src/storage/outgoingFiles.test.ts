@@ -1,4 +1,4 @@
-import { formatFileName } from './outgoingFiles';
+import { formatSafeFileName } from './outgoingFiles';
 
 it.each([
   ['Größe 刺繍', 'Größe 刺繍.pdf'],
@@ -7,11 +7,11 @@ it.each([
   ['100% #1\n', '100_ _1_.pdf'],
   [' . ', 'design.pdf'],
 ])('formats the base name %j as %j', (baseName, expected) => {
-  expect(formatFileName({ baseName, extension: 'pdf' })).toBe(expected);
+  expect(formatSafeFileName({ baseName, extension: 'pdf' })).toBe(expected);
 });
 
 it('keeps a long name within 255 bytes without splitting a character', () => {
-  expect(formatFileName({ baseName: '🌹'.repeat(200), extension: 'pdf' })).toBe(
+  expect(formatSafeFileName({ baseName: '🌹'.repeat(200), extension: 'pdf' })).toBe(
     `${'🌹'.repeat(60)}.pdf`,
   );
 });

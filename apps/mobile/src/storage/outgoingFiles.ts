@@ -15,7 +15,7 @@ export interface OutgoingFile {
   bytes: Uint8Array;
 }
 
-export function formatFileName({
+export function formatSafeFileName({
   baseName,
   extension,
 }: Pick<OutgoingFile, 'baseName' | 'extension'>): string {
@@ -29,7 +29,7 @@ export async function writeOutgoingFile(
   temporaryFiles: FileStore,
   file: OutgoingFile,
 ): Promise<string> {
-  const path = `${OUTGOING_DIRECTORY}/${Date.now()}/${formatFileName(file)}`;
+  const path = `${OUTGOING_DIRECTORY}/${Date.now()}/${formatSafeFileName(file)}`;
   await temporaryFiles.writeFile(path, file.bytes);
   return temporaryFiles.getUri(path);
 }

@@ -23,22 +23,22 @@ function createSession() {
 }
 
 it('imports nothing and reports nothing when the scan is canceled', async () => {
-  const { store, run, importRequest } = createSession();
+  const { store, runImport, importRequest } = createSession();
   store.subscribe((state) => state.cancel());
 
-  expect(await run()).toEqual({ results: [], failures: [] });
+  expect(await runImport()).toEqual({ results: [], failures: [] });
   expect(importRequest).not.toHaveBeenCalled();
 });
 
 it('imports a selection once when it is submitted twice', async () => {
-  const { store, run, importRequest } = createSession();
+  const { store, runImport, importRequest } = createSession();
   store.subscribe(({ phase, designs, getPreferredFile, submitSelection }) => {
     if (phase !== 'selecting') return;
     submitSelection(designs.map(getPreferredFile));
     submitSelection(designs.map(getPreferredFile));
   });
 
-  await run();
+  await runImport();
 
   expect(importRequest).toHaveBeenCalledTimes(2);
 });

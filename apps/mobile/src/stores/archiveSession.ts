@@ -41,7 +41,7 @@ export interface ArchiveSessionState {
 export interface ArchiveSession {
   store: StoreApi<ArchiveSessionState>;
   /** @throws ArchiveError when the archive is refused. */
-  run(): Promise<ImportSummary>;
+  runImport(): Promise<ImportSummary>;
 }
 
 export interface ImportTarget {
@@ -77,7 +77,7 @@ export function createArchiveSession(
     },
   }));
 
-  async function scan(): Promise<void> {
+  async function scanEntries(): Promise<void> {
     const { designs, failures } = await scanArchive(bytes, {
       signal,
       onProgress: (completedCount, totalCount) => {
@@ -131,13 +131,13 @@ export function createArchiveSession(
     return summary;
   }
 
-  async function run(): Promise<ImportSummary> {
-    await scan().catch((error: unknown) => {
+  async function runImport(): Promise<ImportSummary> {
+    await scanEntries().catch((error: unknown) => {
       if (!signal.aborted) throw error;
     });
     const files = await selectFiles();
     return signal.aborted ? { results: [], failures: [] } : importSelectedFiles(files);
   }
 
-  return { store, run };
+  return { store, runImport };
 }

@@ -86,7 +86,7 @@ export function createImportStore(
       const session = createArchiveSession(candidate.file.name, bytes, target);
       set({ archiveSession: session.store });
       const dismissArchive = presentArchive?.(session.store);
-      return session.run().finally(() => {
+      return session.runImport().finally(() => {
         dismissArchive?.();
         set({ archiveSession: null });
         // Once at the end: the Library would render a thumbnail for each design that passes its top row.

@@ -26,12 +26,12 @@ function joinAdjacentPaths(paths: readonly StitchPath[]): StitchPath[] {
 }
 
 function removeShortStitches(path: StitchPath): StitchPath {
-  const keptPoints = [path[0]];
+  const retainedPoints = [path[0]];
   for (const point of path) {
-    const lengthMm = getDistance(keptPoints[keptPoints.length - 1], point);
-    if (lengthMm >= MIN_STITCH_LENGTH_MM) keptPoints.push(point);
+    const lengthMm = getDistance(retainedPoints[retainedPoints.length - 1], point);
+    if (lengthMm >= MIN_STITCH_LENGTH_MM) retainedPoints.push(point);
   }
-  return keptPoints;
+  return retainedPoints;
 }
 
 /** Adds a short stitch and its return at both ends, along the path so that they stay hidden. */

@@ -13,7 +13,7 @@ const ARCHIVE_LIMIT_CODES: ArchiveErrorCode[] = [
 ];
 
 /** @throws ArchiveError with `code` when `value` exceeds `limit`. */
-export function assertWithinLimit(code: ArchiveErrorCode, value: number, limit: number): void {
+export function assertArchiveLimit(code: ArchiveErrorCode, value: number, limit: number): void {
   if (value > limit) throw new ArchiveError(code, `${code}: ${value} exceeds the limit ${limit}.`);
 }
 

@@ -2,7 +2,7 @@ import { Inflate, ZipPassThrough } from 'fflate';
 
 import { MAX_FILE_BYTE_SIZE } from '../reading/limits';
 import { ArchiveError } from './archiveError';
-import { assertWithinLimit } from './archiveLimits';
+import { assertArchiveLimit } from './archiveLimits';
 import type { Checkpoint } from './checkpoint';
 import type { ZipEntry } from './zipDirectory';
 
@@ -28,7 +28,7 @@ export async function inflateEntry(entry: ZipEntry, checkpoint: Checkpoint): Pro
   if (compressionMethod !== STORED_METHOD && compressionMethod !== DEFLATE_METHOD) {
     throw new ArchiveError('unsupportedMethod', `${name} uses method ${compressionMethod}.`);
   }
-  assertWithinLimit('entryTooLarge', declaredByteSize, MAX_FILE_BYTE_SIZE);
+  assertArchiveLimit('entryTooLarge', declaredByteSize, MAX_FILE_BYTE_SIZE);
 
   const bytes =
     compressionMethod === STORED_METHOD
@@ -67,7 +67,7 @@ async function inflateChunks(
     } catch {
       return null;
     }
-    assertWithinLimit('inflatedTooLarge', outputLength, declaredByteSize + MAX_OUTPUT_SURPLUS);
+    assertArchiveLimit('inflatedTooLarge', outputLength, declaredByteSize + MAX_OUTPUT_SURPLUS);
     await checkpoint();
   }
   return outputLength === declaredByteSize ? output : null;

@@ -7,7 +7,7 @@ import {
   type EntryFailure,
 } from './archiveEntry';
 import {
-  assertWithinLimit,
+  assertArchiveLimit,
   MAX_ARCHIVE_BYTE_SIZE,
   MAX_ENTRY_COUNT,
   MAX_INFLATED_BYTE_SIZE,
@@ -26,15 +26,15 @@ export async function listEntries(
   bytes: Uint8Array,
   checkpoint: Checkpoint,
 ): Promise<{ entries: ArchiveEntry[]; failures: EntryFailure[] }> {
-  assertWithinLimit('archiveTooLarge', bytes.length, MAX_ARCHIVE_BYTE_SIZE);
+  assertArchiveLimit('archiveTooLarge', bytes.length, MAX_ARCHIVE_BYTE_SIZE);
   const outerDirectory = readZipDirectory(bytes);
   const outerEntries = createEntries(outerDirectory, []);
   const containers = outerEntries.filter(({ kind }) => kind === 'archive' || kind === 'unknown');
   let entryCount = outerDirectory.length;
   let inflatedByteSize = sumDeclaredByteSizes(outerEntries);
-  assertWithinLimit('inflatedTooLarge', inflatedByteSize, MAX_INFLATED_BYTE_SIZE);
+  assertArchiveLimit('inflatedTooLarge', inflatedByteSize, MAX_INFLATED_BYTE_SIZE);
   // Nested archives stay in memory, still compressed, as long as the outer one does.
-  assertWithinLimit('inflatedTooLarge', sumDeclaredByteSizes(containers), MAX_ARCHIVE_BYTE_SIZE);
+  assertArchiveLimit('inflatedTooLarge', sumDeclaredByteSizes(containers), MAX_ARCHIVE_BYTE_SIZE);
 
   const entries = outerEntries.filter((entry) => !containers.includes(entry));
   const failures: EntryFailure[] = [];
@@ -49,8 +49,8 @@ export async function listEntries(
       const nestedEntries = createEntries(nestedDirectory, [getEntryLabel(container)]);
       entryCount += nestedDirectory.length;
       inflatedByteSize += sumDeclaredByteSizes(nestedEntries);
-      assertWithinLimit('tooManyEntries', entryCount, MAX_ENTRY_COUNT);
-      assertWithinLimit('inflatedTooLarge', inflatedByteSize, MAX_INFLATED_BYTE_SIZE);
+      assertArchiveLimit('tooManyEntries', entryCount, MAX_ENTRY_COUNT);
+      assertArchiveLimit('inflatedTooLarge', inflatedByteSize, MAX_INFLATED_BYTE_SIZE);
       entries.push(...nestedEntries);
     } catch (error) {
       failures.push(createEntryFailure(container, error));

@@ -1,6 +1,6 @@
 import { ByteCursor, hasTag, parseOrNull, readUint32At } from '../reading/byteCursor';
 import { ArchiveError } from './archiveError';
-import { assertWithinLimit, MAX_ENTRY_COUNT } from './archiveLimits';
+import { assertArchiveLimit, MAX_ENTRY_COUNT } from './archiveLimits';
 import { decodeEntryName } from './entryName';
 
 const LOCAL_HEADER_TAG = 'PK\x03\x04';
@@ -37,7 +37,7 @@ export function isZipArchive(bytes: Uint8Array): boolean {
 export function readZipDirectory(bytes: Uint8Array): ZipEntry[] {
   const entries = parseOrNull(() => {
     const { entryCount, directoryOffset } = readEndRecord(bytes);
-    assertWithinLimit('tooManyEntries', entryCount, MAX_ENTRY_COUNT);
+    assertArchiveLimit('tooManyEntries', entryCount, MAX_ENTRY_COUNT);
     const cursor = new ByteCursor(bytes, directoryOffset);
     return cursor.readList(entryCount, () => readCentralHeader(cursor));
   });

@@ -42,7 +42,9 @@ export function assignAssumedColors(entries: readonly ThreadEntry[]): PatternThr
       const paletteIndex = paletteIndexByKey.get(entry) ?? paletteIndexByKey.size;
       paletteIndexByKey.set(entry, paletteIndex);
       const neighborHexes = [threads[blockIndex - 1]?.hex, findNextFileHex(entries, blockIndex)];
-      threads.push(createThread(pickHex(paletteIndex, neighborHexes), { isAssumed: true }));
+      threads.push(
+        createThread(selectAssumedHex(paletteIndex, neighborHexes), { isAssumed: true }),
+      );
     }
   });
   return threads;
@@ -56,7 +58,10 @@ function findNextFileHex(entries: readonly ThreadEntry[], blockIndex: number): s
   return typeof nextEntry === 'object' ? nextEntry.hex : undefined;
 }
 
-function pickHex(paletteIndex: number, excludedHexes: readonly (string | undefined)[]): string {
+function selectAssumedHex(
+  paletteIndex: number,
+  excludedHexes: readonly (string | undefined)[],
+): string {
   const hex = ASSUMED_HEXES[paletteIndex % ASSUMED_HEXES.length];
-  return excludedHexes.includes(hex) ? pickHex(paletteIndex + 1, excludedHexes) : hex;
+  return excludedHexes.includes(hex) ? selectAssumedHex(paletteIndex + 1, excludedHexes) : hex;
 }

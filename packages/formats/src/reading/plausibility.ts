@@ -30,7 +30,7 @@ export function exceedsMaxSide(bounds: Bounds): boolean {
  * The check for formats without a signature: the records are not text, decode without damage up to
  * the end of the file, and give at least two stitches within the size limit.
  */
-export function keepIfPlausible(
+export function filterPlausibleResult(
   result: ReaderResult,
   bytes: Uint8Array,
   { startOffset, endOffset = bytes.length, isAlmostAnyByteLegal = false }: RecordRange,

@@ -27,7 +27,7 @@ export function getPaletteEntry(paletteId: MachinePaletteId, index: number): Thr
  * Creates a thread from a file's own description. The chart `EMBROIDERY` is Brother's. The chart
  * `PES` is no brand: it marks a design imported from PES, and its codes are palette numbers.
  */
-export function createChartThread(
+export function createFileThread(
   hex: string,
   { brand, code, name }: Pick<PatternThread, 'brand' | 'code' | 'name'>,
 ): PatternThread {

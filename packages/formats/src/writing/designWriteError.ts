@@ -16,7 +16,7 @@ export class DesignWriteError extends Error {
   }
 }
 
-export function assertWithinLimit(
+export function assertFormatLimit(
   name: ExceededLimit['name'],
   actual: number,
   maximum: number,

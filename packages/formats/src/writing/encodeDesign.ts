@@ -5,7 +5,7 @@ import {
   type PatternMetadata,
   type StitchPattern,
 } from '@tambour/pattern';
-import { assertWithinLimit } from './designWriteError';
+import { assertFormatLimit } from './designWriteError';
 import { encodeRecords } from './encodeRecords';
 import type { EncodedDesign, FormatWriter } from './formatWriter';
 import { fitText } from './headerText';
@@ -23,14 +23,14 @@ export function encodeDesign(
   const bounds = positionBounds(pattern.bounds, isCentered);
   const { minX, minY, maxX, maxY } = bounds;
   const sideMm = Math.max(maxX - minX, maxY - minY) / UNITS_PER_MM;
-  assertWithinLimit('sideMm', sideMm, limits.maxSideMm);
+  assertFormatLimit('sideMm', sideMm, limits.maxSideMm);
   // Headers store the corner's position in fields sized for a centered design.
   const originOffsetMm = Math.max(Math.abs(minX), Math.abs(minY)) / UNITS_PER_MM;
-  assertWithinLimit('originOffsetMm', originOffsetMm, limits.maxSideMm / 2);
-  assertWithinLimit('blockCount', pattern.blocks.length, limits.maxBlockCount);
+  assertFormatLimit('originOffsetMm', originOffsetMm, limits.maxSideMm / 2);
+  assertFormatLimit('blockCount', pattern.blocks.length, limits.maxBlockCount);
 
   const records = encodeRecords(pattern, { x: minX, y: minY }, limits);
-  assertWithinLimit('runCount', records.runCount, limits.maxRunCount);
+  assertFormatLimit('runCount', records.runCount, limits.maxRunCount);
   const metadata = {
     ...fitMetadata({ name: defaultName }, metadataFields),
     ...fitMetadata(pattern.metadata, metadataFields),

@@ -49,15 +49,15 @@ export function snapToJefPalette(threads: readonly PatternThread[]): PaletteThre
 
   const snappedByHex: Record<string, PaletteThread> = {};
   for (const hex of hexes) {
-    const takenHexes = new Set(
+    const neighborHexes = new Set(
       Array.from(neighborsByHex[hex], (other) => snappedByHex[other]?.hex),
     );
     const nearest = nearestByHex[hex].thread;
-    const freeCandidates = takenHexes.has(nearest.hex)
-      ? candidates.filter(({ thread }) => !takenHexes.has(thread.hex))
+    const availableCandidates = neighborHexes.has(nearest.hex)
+      ? candidates.filter(({ thread }) => !neighborHexes.has(thread.hex))
       : [];
     snappedByHex[hex] =
-      freeCandidates.length > 0 ? findNearest(hex, freeCandidates).thread : nearest;
+      availableCandidates.length > 0 ? findNearest(hex, availableCandidates).thread : nearest;
   }
   return threads.map(({ hex }) => snappedByHex[hex]);
 }

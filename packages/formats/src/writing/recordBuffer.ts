@@ -1,6 +1,6 @@
 import { CommandKind } from '@tambour/pattern';
 import { MAX_COMMAND_COUNT } from '../reading/limits';
-import { assertWithinLimit } from './designWriteError';
+import { assertFormatLimit } from './designWriteError';
 import type { RecordArrays } from './formatWriter';
 
 /** Growable parallel arrays of records, up to the number that a reader accepts. */
@@ -18,7 +18,7 @@ export class RecordBuffer {
   append(kind: CommandKind, dx: number, dy: number): void {
     const index = this.length++;
     if (index === this.capacity) {
-      assertWithinLimit('recordCount', this.length, MAX_COMMAND_COUNT);
+      assertFormatLimit('recordCount', this.length, MAX_COMMAND_COUNT);
       this.resize(index * 2);
     }
     this.dx[index] = dx;

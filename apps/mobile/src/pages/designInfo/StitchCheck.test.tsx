@@ -2,7 +2,10 @@ import { screen } from '@testing-library/react-native';
 
 import { launchApp, openInViewer, pressButton } from '../../../../../dev/testing/appDriver';
 import { createDesignFile } from '../../../../../dev/testing/designFixtures';
-import { createSingleThreadFile, FLAWED_FILE } from '../../../../../dev/testing/inspectionFixtures';
+import {
+  createSingleThreadFile,
+  STITCH_CHECK_FILE,
+} from '../../../../../dev/testing/inspectionFixtures';
 
 async function startCheck(file) {
   await openInViewer(await launchApp(), file);
@@ -11,7 +14,7 @@ async function startCheck(file) {
 }
 
 it('shows a busy state before the result', async () => {
-  await openInViewer(await launchApp(), FLAWED_FILE);
+  await openInViewer(await launchApp(), STITCH_CHECK_FILE);
   await pressButton('Info');
   jest.useFakeTimers();
 
@@ -29,7 +32,7 @@ it('has nothing to show for an ordinary design', async () => {
 });
 
 it('counts each kind of finding, and offers to show those that exist', async () => {
-  await startCheck(FLAWED_FILE);
+  await startCheck(STITCH_CHECK_FILE);
 
   expect(await screen.findByText('1 dense spot')).toBeOnTheScreen();
   expect(screen.getByText('2 long stitches')).toBeOnTheScreen();
@@ -38,7 +41,7 @@ it('counts each kind of finding, and offers to show those that exist', async () 
 });
 
 it('returns to the Viewer with the finding marked', async () => {
-  await startCheck(FLAWED_FILE);
+  await startCheck(STITCH_CHECK_FILE);
 
   await pressButton('Show on design: 2 long stitches');
 
@@ -47,7 +50,7 @@ it('returns to the Viewer with the finding marked', async () => {
 });
 
 it('still has its result when Design Info opens again', async () => {
-  await startCheck(FLAWED_FILE);
+  await startCheck(STITCH_CHECK_FILE);
   await pressButton('Show on design: 1 dense spot');
 
   await pressButton('Info');

@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { SectionNote } from '../../components/Section';
 import { Text } from '../../components/Text';
 import { TextField } from '../../components/TextField';
-import { formatFileName } from '../../storage/outgoingFiles';
+import { formatSafeFileName } from '../../storage/outgoingFiles';
 import { spacing } from '../../theme/metrics';
 import { MAX_BAR_FONT_SCALE } from '../../theme/typography';
 import { PARTIAL_SUFFIX } from './exportFileName';
@@ -25,7 +25,7 @@ export function FileNameField({
   onChange,
 }: FileNameFieldProps): ReactElement {
   const ending = `${isDamaged ? PARTIAL_SUFFIX : ''}.${fileName.extension}`;
-  const finalName = formatFileName(fileName);
+  const finalName = formatSafeFileName(fileName);
   return (
     <View style={styles.field}>
       <TextField

@@ -5,7 +5,7 @@ import {
   type FileNameParts,
 } from '@tambour/formats';
 
-import { formatFileName } from '../../storage/outgoingFiles';
+import { formatSafeFileName } from '../../storage/outgoingFiles';
 import type { Design } from '../../types/design';
 
 export const PARTIAL_SUFFIX = '-partial';
@@ -49,7 +49,7 @@ export function findUnusedName(
   { baseName, extension }: FileNameParts,
 ): string {
   for (let copyNumber = 2; ; copyNumber++) {
-    const fileName = formatFileName({ baseName: `${baseName}_${copyNumber}`, extension });
+    const fileName = formatSafeFileName({ baseName: `${baseName}_${copyNumber}`, extension });
     if (findConflictingName(existingNames, fileName) === undefined) return fileName;
   }
 }

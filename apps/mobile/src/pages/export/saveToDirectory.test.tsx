@@ -25,7 +25,7 @@ it('writes the file and confirms it', async () => {
   expect(await screen.findByText('Saved rose.dst.')).toBeOnTheScreen();
 });
 
-it('shows no message when the picker is cancelled', async () => {
+it('shows no message when the picker is canceled', async () => {
   const services = await launchExportPage(ROSE);
   services.pickDirectory = jest.fn(async () => null);
 

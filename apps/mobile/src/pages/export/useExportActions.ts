@@ -7,7 +7,11 @@ import { showMessage } from '../../components/messages/showMessage';
 import { useAsyncAction } from '../../components/useAsyncAction';
 import { useServices } from '../../contexts/ServicesContext';
 import { useOpenDesignStore } from '../../contexts/StoreContext';
-import { DESIGN_MIME_TYPE, formatFileName, writeOutgoingFile } from '../../storage/outgoingFiles';
+import {
+  DESIGN_MIME_TYPE,
+  formatSafeFileName,
+  writeOutgoingFile,
+} from '../../storage/outgoingFiles';
 import type { Design } from '../../types/design';
 import type { OutputDirectory } from '../../types/services';
 import { findConflictingName, findUnusedName, getOriginalFileName } from './exportFileName';
@@ -78,7 +82,7 @@ export function useExportActions(): ExportActions {
   async function saveBytes(bytes: Uint8Array, name: FileNameParts): Promise<void> {
     const directory = await services.pickDirectory();
     if (directory === null) return;
-    const fileName = formatFileName(name);
+    const fileName = formatSafeFileName(name);
     const existingNames = directory.listFileNames();
     const existingName = findConflictingName(existingNames, fileName);
     if (existingName === undefined) return writeToDirectory(directory, fileName, bytes);

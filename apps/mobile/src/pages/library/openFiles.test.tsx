@@ -100,7 +100,7 @@ it('shows the damage banner on later opens too', async () => {
   expect(screen.getByText('File may be damaged.')).toBeOnTheScreen();
 });
 
-it('shows no message when the picker is cancelled', async () => {
+it('shows no message when the picker is canceled', async () => {
   const services = await launchApp();
 
   await pickFiles(services);

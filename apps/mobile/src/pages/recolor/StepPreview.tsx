@@ -34,7 +34,7 @@ export function StepPreview({
   return (
     <View
       aria-hidden
-      style={[styles.frame, { backgroundColor: getBackdrop(design.fabricHex, hex) }]}
+      style={[styles.frame, { backgroundColor: getBackdropColor(design.fabricHex, hex) }]}
     >
       <View style={styles.fadedLayer}>
         <BlockLayer pattern={pattern} blockHexes={initialThreads.map(getThreadHex)} />
@@ -47,7 +47,7 @@ export function StepPreview({
   );
 }
 
-function getBackdrop(fabricHex: string, threadHex: string): string {
+function getBackdropColor(fabricHex: string, threadHex: string): string {
   const deltaE = computeDeltaE(convertHexToLab(fabricHex), convertHexToLab(threadHex));
   if (deltaE >= MIN_VISIBLE_DELTA_E) return fabricHex;
   return isDarkColor(threadHex) ? 'white' : 'black';

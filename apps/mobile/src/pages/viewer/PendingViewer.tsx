@@ -17,7 +17,7 @@ export function PendingViewer({ design }: { design: Design }): ReactElement {
   const deleteDesign = useDeleteDesign();
   const goBack = useGoBack();
 
-  function deleteAndLeave(): void {
+  function deleteAndGoBack(): void {
     if (deleteDesign(design.id)) goBack();
   }
 
@@ -30,7 +30,7 @@ export function PendingViewer({ design }: { design: Design }): ReactElement {
             title="This design's file is missing"
             description="Tambour's copy can no longer be read. Open the original file again to restore it with its fabric, hoop and threads."
           >
-            <Button label="Delete from Library" variant="destructive" onPress={deleteAndLeave} />
+            <Button label="Delete from Library" variant="destructive" onPress={deleteAndGoBack} />
           </EmptyState>
         </ScrollContent>
       ) : (

@@ -46,7 +46,7 @@ export function useViewerMenu(onRename: () => void): MenuItem[] {
     });
   }
 
-  function deleteAndLeave(): void {
+  function deleteAndGoBack(): void {
     if (deleteDesign(design.id)) goBack();
   }
 
@@ -64,6 +64,6 @@ export function useViewerMenu(onRename: () => void): MenuItem[] {
       onPress: () => shareAction.run(shareImage, "Couldn't share the image. Try again."),
     },
     { label: 'Rename', icon: Pencil, onPress: onRename },
-    { label: 'Delete', icon: Trash, isDestructive: true, onPress: deleteAndLeave },
+    { label: 'Delete', icon: Trash, isDestructive: true, onPress: deleteAndGoBack },
   ];
 }

@@ -36,7 +36,7 @@ async function openWorksheetWithHoop(file, hoopLabel) {
   return extractBodyText(await findPreviewHtml());
 }
 
-async function pressAndSettle(name) {
+async function pressButtonAndFlush(name) {
   await pressButton(name);
   await flushTimers();
 }
@@ -48,15 +48,15 @@ afterEach(() => jest.restoreAllMocks());
 describe('the worksheet', () => {
   it('prints the HTML that it previews', async () => {
     const { services, html } = await openWorksheet();
-    await pressAndSettle('Print');
+    await pressButtonAndFlush('Print');
     expect(new TextDecoder().decode(services.printedFiles[0].bytes) === html).toBe(true);
   });
 
   it('creates one PDF for both Print and Share PDF', async () => {
     const { services } = await openWorksheet();
     const createPdf = jest.spyOn(services.printer, 'createPdf');
-    await pressAndSettle('Print');
-    await pressAndSettle('Share PDF');
+    await pressButtonAndFlush('Print');
+    await pressButtonAndFlush('Share PDF');
     expect(createPdf).toHaveBeenCalledTimes(1);
     expect([services.printedFiles.length, services.sharedFiles.length]).toEqual([1, 1]);
   });
@@ -65,7 +65,7 @@ describe('the worksheet', () => {
     const usServices = Object.assign(createFakeServices(), { regionCode: 'US' });
     const createPdf = jest.spyOn(usServices.printer, 'createPdf');
     const { text } = await openWorksheet(undefined, usServices);
-    await pressAndSettle('Print');
+    await pressButtonAndFlush('Print');
     expect(text).toContain('1.57 × 1.18 in');
     expect(screen.getByText('Letter · 1 page')).toBeOnTheScreen();
     expect(createPdf.mock.calls[0][1]).toEqual({ width: 612, height: 792 });
@@ -102,7 +102,7 @@ describe('Actual size', () => {
     const { services } = await openWorksheet();
     await pressControl('radio', 'Actual size');
     await findPreviewHtml('template');
-    await pressAndSettle('Share PDF');
+    await pressButtonAndFlush('Share PDF');
     const [{ fileName, bytes }] = services.sharedFiles;
     expect(fileName).toBe('rose actual size.pdf');
     expect(new TextDecoder().decode(bytes.subarray(0, 4))).toBe('%PDF');
@@ -136,9 +136,9 @@ describe('failures', () => {
     const { services } = await openWorksheet();
     silenceWarnings();
     services.printer.printPdf = () => Promise.reject(new Error('No print service.'));
-    await pressAndSettle('Print');
+    await pressButtonAndFlush('Print');
     expect(screen.getByText(/^Couldn't print\./)).toBeOnTheScreen();
-    await pressAndSettle('Share PDF');
+    await pressButtonAndFlush('Share PDF');
     expect(services.sharedFiles).toHaveLength(1);
   });
 
@@ -146,9 +146,9 @@ describe('failures', () => {
     const { services } = await openWorksheet();
     silenceWarnings();
     jest.spyOn(services.printer, 'createPdf').mockRejectedValueOnce(new Error('Disk full.'));
-    await pressAndSettle('Share PDF');
+    await pressButtonAndFlush('Share PDF');
     expect(screen.getByText(/^Couldn't share the PDF\./)).toBeOnTheScreen();
-    await pressAndSettle('Share PDF');
+    await pressButtonAndFlush('Share PDF');
     expect(services.sharedFiles).toHaveLength(1);
   });
 

@@ -1,6 +1,6 @@
 import { createDataView, createSignedView, hasTag } from '../byteCursor';
 import { PatternBuilder } from '../patternBuilder';
-import { keepIfPlausible } from '../plausibility';
+import { filterPlausibleResult } from '../plausibility';
 import type { ReaderResult } from '../readerResult';
 
 const FIRST_BYTE = 0x55;
@@ -31,7 +31,7 @@ export function readBro(bytes: Uint8Array): ReaderResult {
     }
     if (hasTag(bytes, SHORT_END_RECORD, offset) || hasTag(bytes, LONG_END_RECORD, offset)) {
       const range = { startOffset: RECORD_OFFSET, endOffset: offset };
-      return keepIfPlausible(builder.build({ isDamaged: false }), bytes, range);
+      return filterPlausibleResult(builder.build({ isDamaged: false }), bytes, range);
     }
     if (bytes[offset + 1] !== 0x01 || offset + LONG_RECORD_LENGTH > bytes.length) return null;
 

@@ -1,7 +1,7 @@
 import { hasTag, isAllZero } from '../byteCursor';
 import { isText } from '../foreignFiles';
 import { PatternBuilder } from '../patternBuilder';
-import { keepIfPlausible } from '../plausibility';
+import { filterPlausibleResult } from '../plausibility';
 import type { ReaderResult } from '../readerResult';
 import { DST_HEADER_LENGTH, parseDstHeader, type DstHeader } from './dstHeader';
 import {
@@ -73,5 +73,5 @@ function readRecords(bytes: Uint8Array, startOffset: number, header?: DstHeader)
   // Without a header, a few valid records can be chance.
   return header || sample.recordCount >= MIN_RECORD_COUNT
     ? result
-    : keepIfPlausible(result, bytes, { startOffset, endOffset: sample.endOffset });
+    : filterPlausibleResult(result, bytes, { startOffset, endOffset: sample.endOffset });
 }

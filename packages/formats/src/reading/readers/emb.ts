@@ -5,7 +5,7 @@ import { ByteCursor, readUint32At } from '../byteCursor';
 import { cleanLabel, createMetadata, decodeLabel, decodeText } from '../headerText';
 import { MAX_BLOCK_COUNT } from '../limits';
 import type { ReaderResult } from '../readerResult';
-import { createChartThread, decodeHex } from '../threadEntries';
+import { createFileThread, decodeHex } from '../threadEntries';
 import { openCompoundFile } from './compoundFile';
 import { extractEmbImage } from './embImage';
 import { openPropertySet, type PropertySet } from './propertySet';
@@ -74,7 +74,7 @@ function readThreadRecords(design: PropertySet): PreviewBlock[] | null {
     const [name, brand, code] = cursor.readList(3, () => decodeLabel(cursor.readBytes(256)));
     cursor.skip(4);
     const hex = decodeHex(cursor.readBytes(4));
-    return { thread: createChartThread(hex, { brand, code, name }), stitchCount };
+    return { thread: createFileThread(hex, { brand, code, name }), stitchCount };
   });
 }
 
@@ -89,7 +89,7 @@ function readThreadText(design: PropertySet): PreviewBlock[] | null {
       const color = Number(colorField);
       const hex = convertRgbToHex([color & 0xff, (color >> 8) & 0xff, (color >> 16) & 0xff]);
       const stitchCount = /^\d+$/.test(count ?? '') ? Number(count) : null;
-      return { thread: createChartThread(hex, { brand, code, name }), stitchCount };
+      return { thread: createFileThread(hex, { brand, code, name }), stitchCount };
     });
   return blocks.length > 0 ? blocks : null;
 }

@@ -1,5 +1,5 @@
 import { PatternBuilder, type HeaderFields } from '../patternBuilder';
-import { keepIfPlausible, type RecordRange } from '../plausibility';
+import { filterPlausibleResult, type RecordRange } from '../plausibility';
 import type { StitchResult } from '../readerResult';
 
 /** Applies the record at `offset` to `builder`, unless it is the end record or unknown. */
@@ -26,7 +26,7 @@ export function readFixedLengthRecords(
     if (termination === 'unknown') break;
     if (termination === 'end') {
       const result = builder.build({ ...headerFields, isDamaged: false });
-      return keepIfPlausible(result, bytes, {
+      return filterPlausibleResult(result, bytes, {
         startOffset,
         endOffset: offset,
         isAlmostAnyByteLegal,

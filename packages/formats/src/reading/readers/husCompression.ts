@@ -6,7 +6,7 @@ const MATCH_LENGTH_BIAS = 253;
 const END_SYMBOL = 510;
 const MAX_DISTANCE_SYMBOL = 17;
 /** Encoders put thousands of symbols in a block; the bound limits the time spent on code tables. */
-const MAX_BLOCK_COUNT = 4096;
+const MAX_HUFFMAN_BLOCK_COUNT = 4096;
 
 /**
  * Expands an LZ77 stream with per-block Huffman codes, in the block layout of LHA's `-lh5-`.
@@ -18,7 +18,11 @@ export function decompressHusStream(stream: Uint8Array, byteCount: number): Uint
   let length = 0;
 
   parseOrNull(() => {
-    for (let blockIndex = 0; blockIndex < MAX_BLOCK_COUNT && length < byteCount; blockIndex++) {
+    for (
+      let blockIndex = 0;
+      blockIndex < MAX_HUFFMAN_BLOCK_COUNT && length < byteCount;
+      blockIndex++
+    ) {
       const symbolCount = reader.readBits(16);
       if (symbolCount === 0) return;
       const readSymbol = readSymbolTable(reader, readSmallTable(reader, true));

@@ -1,7 +1,7 @@
 import type { ThreadEntry } from '../../palettes/assumedColors';
 import { ByteCursor, createSignedView, hasTag, readUint32At } from '../byteCursor';
 import { PatternBuilder } from '../patternBuilder';
-import { keepIfPlausible } from '../plausibility';
+import { filterPlausibleResult } from '../plausibility';
 import type { ReaderResult } from '../readerResult';
 import { getPaletteEntry } from '../threadEntries';
 
@@ -54,7 +54,7 @@ export function readJpx(bytes: Uint8Array): ReaderResult {
   const startOffset = readUint32At(bytes, 0);
   const { builder, termination, endOffset } = decodeRecords(bytes, startOffset);
   const result = builder.build({ isDamaged: termination !== 'endRecord' });
-  return keepIfPlausible(result, bytes, { startOffset, endOffset });
+  return filterPlausibleResult(result, bytes, { startOffset, endOffset });
 }
 
 export function readSew(bytes: Uint8Array): ReaderResult {

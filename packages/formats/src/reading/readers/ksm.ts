@@ -1,5 +1,5 @@
 import { PatternBuilder } from '../patternBuilder';
-import { keepIfPlausible } from '../plausibility';
+import { filterPlausibleResult } from '../plausibility';
 import type { ReaderResult } from '../readerResult';
 
 const RECORD_OFFSET = 0x200;
@@ -45,7 +45,7 @@ export function readKsm(bytes: Uint8Array): ReaderResult {
     if (opcode === PLAIN || PASSIVE_OPCODES.includes(opcode)) continue;
     if (opcode === END) {
       const range = { startOffset: RECORD_OFFSET, endOffset: offset };
-      return keepIfPlausible(builder.build({ isDamaged: false }), bytes, range);
+      return filterPlausibleResult(builder.build({ isDamaged: false }), bytes, range);
     }
     if (opcode === STOP) builder.stop();
     else if (opcode === TRIM) builder.trim();

@@ -1,7 +1,7 @@
 import type { ThreadEntry } from '../../palettes/assumedColors';
 import { ByteCursor, createDataView, isAllZero, type ByteOrder } from '../byteCursor';
 import { PatternBuilder } from '../patternBuilder';
-import { keepIfPlausible } from '../plausibility';
+import { filterPlausibleResult } from '../plausibility';
 import type { ReaderResult } from '../readerResult';
 import { decodeRgbTable, getPaletteEntry } from '../threadEntries';
 
@@ -21,21 +21,21 @@ type PaletteReader = (cursor: ByteCursor, paletteSize: number) => ThreadEntry[];
 
 /** Also reads PCD and PCQ. An all-zero palette holds no colors. */
 export function readPcs(bytes: Uint8Array): ReaderResult {
-  return readFile(bytes, 'littleEndian', (cursor, paletteSize) => {
+  return readPfaffFile(bytes, 'littleEndian', (cursor, paletteSize) => {
     const table = cursor.readBytes(4 * paletteSize);
     return isAllZero(table) ? [] : decodeRgbTable(table, 4);
   });
 }
 
 export function readPcm(bytes: Uint8Array): ReaderResult {
-  return readFile(bytes, 'bigEndian', (cursor, paletteSize) => {
+  return readPfaffFile(bytes, 'bigEndian', (cursor, paletteSize) => {
     const indexes = cursor.readList(paletteSize, () => cursor.readUint16());
     const hasColors = indexes.some((index) => index !== 0);
     return hasColors ? indexes.map((index) => getPaletteEntry('pcm', index)) : [];
   });
 }
 
-function readFile(
+function readPfaffFile(
   bytes: Uint8Array,
   byteOrder: ByteOrder,
   readPalette: PaletteReader,
@@ -64,5 +64,7 @@ function readFile(
     else if (flags & JUMP_FLAG) builder.jumpTo(x, y);
     else builder.stitchTo(x, y);
   }
-  return keepIfPlausible(builder.build({ isDamaged: false, threads }), bytes, { startOffset });
+  return filterPlausibleResult(builder.build({ isDamaged: false, threads }), bytes, {
+    startOffset,
+  });
 }

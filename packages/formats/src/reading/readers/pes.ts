@@ -5,7 +5,7 @@ import type { ThreadEntry } from '../../palettes/assumedColors';
 import { readUint32At } from '../byteCursor';
 import { createMetadata, decodeText } from '../headerText';
 import type { ReaderResult } from '../readerResult';
-import { createChartThread, decodeRgbTable, getPaletteEntry } from '../threadEntries';
+import { createFileThread, decodeRgbTable, getPaletteEntry } from '../threadEntries';
 import { parsePecHeader, readPecRecords, type PecHeader } from './pec';
 import {
   FIRST_THREAD_TABLE_VERSION,
@@ -90,7 +90,7 @@ function createBlockThread(colorIndex: number, tableThread?: PesTableThread): Th
   const { hex, code, description, brand } = tableThread;
   // Brother stores the decimal palette index in place of a name.
   const isIndexDescription = description !== null && /^\d{1,2}$/.test(description);
-  return createChartThread(hex, {
+  return createFileThread(hex, {
     code,
     name: isIndexDescription
       ? (findPaletteThread('pec', Number(description))?.name ?? null)

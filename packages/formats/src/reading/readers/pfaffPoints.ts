@@ -1,6 +1,6 @@
 import { createDataView, readUint32At } from '../byteCursor';
 import { PatternBuilder } from '../patternBuilder';
-import { keepIfPlausible } from '../plausibility';
+import { filterPlausibleResult } from '../plausibility';
 import type { ReaderResult } from '../readerResult';
 
 const MAX_POINT_COUNT_OFFSET = 0xd5;
@@ -20,7 +20,9 @@ export function readMax(bytes: Uint8Array): ReaderResult {
     builder.stitchTo(x, y);
   }
   const result = builder.build({ isDamaged: false });
-  return keepIfPlausible(result, bytes.subarray(0, endOffset), { startOffset: MAX_RECORD_OFFSET });
+  return filterPlausibleResult(result, bytes.subarray(0, endOffset), {
+    startOffset: MAX_RECORD_OFFSET,
+  });
 }
 
 /** SPX holds relative stitches of one color, with dy split over two fields. */
@@ -32,5 +34,5 @@ export function readSpx(bytes: Uint8Array): ReaderResult {
     builder.stitchBy(view.getInt16(offset + 4), -dy);
   }
   const result = builder.build({ isDamaged: false });
-  return keepIfPlausible(result, bytes, { startOffset: SPX_RECORD_OFFSET });
+  return filterPlausibleResult(result, bytes, { startOffset: SPX_RECORD_OFFSET });
 }

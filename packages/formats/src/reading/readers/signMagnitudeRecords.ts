@@ -1,5 +1,5 @@
 import { PatternBuilder, type HeaderFields, type TrimInference } from '../patternBuilder';
-import { keepIfPlausible } from '../plausibility';
+import { filterPlausibleResult } from '../plausibility';
 import type { ReaderResult, StitchResult } from '../readerResult';
 
 const RECORD_LENGTH = 3;
@@ -49,7 +49,7 @@ export function readSignMagnitudeFile(
 ): StitchResult | null {
   const records = decodeSignMagnitudeRecords(bytes, startOffset, layout, headerFields);
   if (layout.isMarked && records.moveShare < MIN_MOVE_SHARE) return null;
-  return keepIfPlausible(records.result, bytes, {
+  return filterPlausibleResult(records.result, bytes, {
     startOffset,
     endOffset: records.endOffset,
     isAlmostAnyByteLegal: layout.isAlmostAnyByteLegal,

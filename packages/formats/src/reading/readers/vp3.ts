@@ -3,7 +3,7 @@ import type { PatternThread, Point } from '@tambour/pattern';
 import { ByteCursor, parseOrNull } from '../byteCursor';
 import { assertBlockCount, PatternBuilder } from '../patternBuilder';
 import type { ReaderResult } from '../readerResult';
-import { createChartThread, decodeHex } from '../threadEntries';
+import { createFileThread, decodeHex } from '../threadEntries';
 import { decodeVikingBlock, readVikingString } from './vikingRecords';
 
 /** Header positions are in 0.001 mm. */
@@ -60,7 +60,7 @@ function readThread(cursor: ByteCursor): PatternThread {
   const hex = decodeHex(cursor.readBytes(6));
   cursor.skip(6 * (colorCount - 1) + 2); // further colors, material and weight
   const [code, name, brand] = cursor.readList(3, () => readVikingString(cursor));
-  return createChartThread(hex, { code, name, brand });
+  return createFileThread(hex, { code, name, brand });
 }
 
 /** Only this section's length is used: some writers get the enclosing lengths wrong. */

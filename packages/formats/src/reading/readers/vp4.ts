@@ -3,7 +3,7 @@ import type { PatternThread } from '@tambour/pattern';
 import { ByteCursor, hasTag, MalformedDataError, parseOrNull } from '../byteCursor';
 import { assertBlockCount, PatternBuilder } from '../patternBuilder';
 import type { ReaderResult } from '../readerResult';
-import { createChartThread, decodeHex } from '../threadEntries';
+import { createFileThread, decodeHex } from '../threadEntries';
 import { decodeVikingBlock, readVikingString } from './vikingRecords';
 
 const INFO_CHUNK_OFFSET = 29;
@@ -48,7 +48,7 @@ function readDesignChunk(
 function readThread(cursor: ByteCursor): PatternThread {
   const [brand, code, name] = cursor.readList(3, () => readVikingString(cursor));
   cursor.skip(2); // material and weight
-  return createChartThread(decodeHex(cursor.readBytes(3)), { brand, code, name });
+  return createFileThread(decodeHex(cursor.readBytes(3)), { brand, code, name });
 }
 
 /** Consumes a chunk's tag and version, and returns its declared length. */

@@ -2,7 +2,7 @@ import type { PatternThread } from '@tambour/pattern';
 
 import { createDataView, createSignedView, isAllZero, readUint32At } from '../byteCursor';
 import { assertBlockCount, PatternBuilder } from '../patternBuilder';
-import { hasPlausibleStitchLengths, keepIfPlausible } from '../plausibility';
+import { hasPlausibleStitchLengths, filterPlausibleResult } from '../plausibility';
 import type { ReaderResult } from '../readerResult';
 import { decodeRgbTable } from '../threadEntries';
 
@@ -41,7 +41,7 @@ export function readXxx(bytes: Uint8Array): ReaderResult {
   if (hasUsualHeader) return result;
   // Random data also reaches an end record, so the stitches must pass the plausibility checks.
   const range = { startOffset: RECORD_OFFSET, endOffset: termination.endOffset };
-  const plausible = keepIfPlausible(result, bytes, range);
+  const plausible = filterPlausibleResult(result, bytes, range);
   return plausible && hasPlausibleStitchLengths(plausible.pattern) ? plausible : null;
 }
 
