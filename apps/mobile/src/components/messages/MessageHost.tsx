@@ -7,7 +7,6 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { createThemedStyles } from '../../theme/createThemedStyles';
 import {
-  BUTTON_HEIGHT,
   FLOATING_SHADOW,
   MIN_TOUCH_SIZE,
   radius,
@@ -16,10 +15,8 @@ import {
 import { Icon } from '../Icon';
 import { Text } from '../Text';
 import { Touchable } from '../Touchable';
+import { useMessageOffset } from './messageOffset';
 import { hideMessage, registerMessageHost, type FlashMessageOptions } from './showMessage';
-
-/** Keeps the message above a page's footer button. */
-const BOTTOM_OFFSET = BUTTON_HEIGHT + spacing.xxl;
 
 export function MessageHost(): ReactElement {
   return (
@@ -45,10 +42,11 @@ function MessageBar({
 }): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const offset = useMessageOffset();
   return (
     <Animated.View
       entering={FadeInDown}
-      style={[styles.container, { marginBottom: insets.bottom + BOTTOM_OFFSET }]}
+      style={[styles.container, { marginBottom: insets.bottom + offset + spacing.sm }]}
     >
       <Pressable accessible={false} onPress={hideMessage} style={styles.bar}>
         {tone === 'error' && <Icon icon={TriangleAlert} color="onInverseSurface" size={20} />}

@@ -4,6 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { createThemedStyles } from '../../theme/createThemedStyles';
 import { READABLE_COLUMN, spacing } from '../../theme/metrics';
+import { useSetMessageOffset } from '../messages/messageOffset';
 import { Header } from './Header';
 import { Menu, type MenuItem } from './Menu';
 
@@ -14,6 +15,8 @@ interface ScreenProps {
   menuItems?: readonly MenuItem[];
   /** Main actions, pinned below the content and above the keyboard. */
   footer?: ReactNode;
+  /** The height of controls at the bottom of `children`, which messages must not cover. */
+  bottomControlsHeight?: number;
   children: ReactNode;
 }
 
@@ -23,11 +26,14 @@ export function Screen({
   isRoot = false,
   menuItems,
   footer,
+  bottomControlsHeight = 0,
   children,
 }: ScreenProps): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const [isMenuOpen, setIsMenuOpen] = useState(false);
+  const [footerHeight, setFooterHeight] = useState(0);
+  useSetMessageOffset(footer ? footerHeight : bottomControlsHeight);
   const safeAreaPadding = {
     paddingTop: insets.top,
     paddingBottom: insets.bottom,
@@ -47,7 +53,7 @@ export function Screen({
         <KeyboardAvoidingView behavior="padding" style={styles.fill}>
           <View style={styles.fill}>{children}</View>
           {footer ? (
-            <View style={styles.footer}>
+            <View onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)} style={styles.footer}>
               <View style={styles.footerContent}>{footer}</View>
             </View>
           ) : null}

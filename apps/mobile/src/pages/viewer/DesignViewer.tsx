@@ -23,11 +23,12 @@ export function DesignViewer(): ReactElement {
   const [controlsHeight, setControlsHeight] = useState(0);
   const menuItems = useViewerMenu(() => setIsRenaming(true));
   const hasSidePanel = sidePanelWidth !== null;
+  const bottomControlsHeight = hasSidePanel ? 0 : controlsHeight;
 
   return (
-    <Screen title={design.displayName} menuItems={menuItems}>
+    <Screen title={design.displayName} menuItems={menuItems} bottomControlsHeight={bottomControlsHeight}>
       <View style={[styles.body, hasSidePanel && styles.sideBySide]}>
-        <CanvasArea controlsHeight={hasSidePanel ? 0 : controlsHeight} playback={playback} />
+        <CanvasArea controlsHeight={bottomControlsHeight} playback={playback} />
         <View
           onLayout={({ nativeEvent }) => setControlsHeight(nativeEvent.layout.height)}
           style={hasSidePanel ? [styles.sidePanel, { width: sidePanelWidth }] : styles.bottomPanel}
