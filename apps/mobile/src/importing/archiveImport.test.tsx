@@ -124,7 +124,7 @@ it('adds the size to names that clash within the archive', async () => {
   await pickFiles(await launchApp(), createZipFile('roses.zip', files));
 
   await pressButton('Add 2 designs');
-  await screen.findByText('Opened 2 designs.');
+  await screen.findByText('Added 2 designs to your Library.');
 
   expect(listLibraryNames()).toEqual(['rose (40.0 × 30.0 mm).pes', 'rose (60.0 × 30.0 mm).pes']);
 });
@@ -143,7 +143,7 @@ it('numbers names that clash at the same size', async () => {
   await pickFiles(await launchApp(), createZipFile('roses.zip', [ROSE, blueRose]));
 
   await pressButton('Add 2 designs');
-  await screen.findByText('Opened 2 designs.');
+  await screen.findByText('Added 2 designs to your Library.');
 
   expect(listLibraryNames()).toEqual(['rose (40.0 × 30.0 mm).pes', 'rose (40.0 × 30.0 mm) 2.pes']);
 });
@@ -174,7 +174,7 @@ it('imports several archives and a loose file from one pick', async () => {
   await screen.findByText('leaves.zip');
   await pressButton('Add 2 designs');
 
-  expect(await screen.findByText('Opened 5 designs.')).toBeOnTheScreen();
+  expect(await screen.findByText('Added 5 designs to your Library.')).toBeOnTheScreen();
   expect(listLibraryNames()).toEqual(['fern.dst', 'ivy.dst', 'daisy.pes', 'rose.pes', 'tulip.pes']);
 });
 

@@ -45,12 +45,7 @@ export function useImportFiles(): ImportFiles {
           showMessage({ text: 'This design is already in your Library.' });
       } else if (results.length > 1) {
         showLibrary();
-        const hasDuplicates = results.some((result) => result.isDuplicate);
-        showMessage({
-          text: hasDuplicates
-            ? describeImportResults(summary)
-            : `Opened ${formatQuantity(results.length, 'design')}.`,
-        });
+        showMessage({ text: describeImportResults(summary) });
       }
     },
     [imports, navigation],

@@ -40,7 +40,7 @@ function listRowLabels(): string[] {
 
 async function addSelectedDesigns(): Promise<void> {
   await pressButton(/^Add \d/);
-  await screen.findByText(/^Opened \d+ designs/);
+  await screen.findByText(/^Added \d+ designs/);
 }
 
 it('lists one row per design and size, with its directory', async () => {

@@ -20,7 +20,7 @@ async function launchWithDesigns() {
     createDesignFile('Rosé 4x4.pes'),
     createDesignFile('tulip.jef', { widthMm: 60 }),
   );
-  await screen.findByText('Opened 2 designs.');
+  await screen.findByText('Added 2 designs to your Library.');
   return services;
 }
 

@@ -27,7 +27,7 @@ it('adds several files at once, the last one on top', async () => {
 
   await pickFiles(services, ROSE, TULIP);
 
-  expect(await screen.findByText('Opened 2 designs.')).toBeOnTheScreen();
+  expect(await screen.findByText('Added 2 designs to your Library.')).toBeOnTheScreen();
   expect(listLibraryNames()).toEqual(['tulip.jef', 'rose.pes']);
 });
 
