@@ -35,7 +35,7 @@ async function runScrubberAction(actionName) {
 
 test('names the current thread and stitch', async () => {
   await openPlayer();
-  expect(screen.getByText('Thread 1 of 2 · 1720 Poppy')).toBeOnTheScreen();
+  expect(screen.getByText('Step 1 of 2 · 1720 Poppy')).toBeOnTheScreen();
   expect(screen.getByText('Stitch 1 of 200')).toBeOnTheScreen();
 });
 
@@ -56,7 +56,7 @@ test('steps by stitch', async () => {
 test('steps by color', async () => {
   await openPlayer();
   await pressButton('Next color');
-  expect(screen.getByText(/^Thread 2 of 2/)).toBeOnTheScreen();
+  expect(screen.getByText(/^Step 2 of 2/)).toBeOnTheScreen();
   expect(screen.getByText('Stitch 101 of 200')).toBeOnTheScreen();
 });
 

@@ -7,7 +7,7 @@ import { Text } from '../../../components/Text';
 import { ThreadSwatch } from '../../../components/ThreadSwatch';
 import {
   formatThreadName,
-  getEffectiveThread,
+  getSpoolThread,
   getThreadHex,
   isStopThread,
   STOP_LABEL,
@@ -22,25 +22,20 @@ interface PlayerStatusProps {
   threads: readonly DesignThread[];
 }
 
-/** In a narrower window, measured at the default text size, the name needs the noun's space. */
+/** In a narrower window, measured at the default text size, the name needs the space of "Step". */
 const MIN_FULL_LABEL_WIDTH = 360;
 
-/** A machine function or a stop is a step, not a new thread. */
-function describeBlock(
-  threads: readonly DesignThread[],
-  index: number,
-): { noun: string; name: string } {
-  const thread = getEffectiveThread(threads[index]);
-  if (thread.machineFunction) return { noun: 'Step', name: formatThreadName(thread) };
-  if (isStopThread(threads, index)) return { noun: 'Step', name: STOP_LABEL };
-  return { noun: 'Thread', name: formatThreadName(thread) };
+/** Names the spool that Design Info and the worksheet name. */
+function describeBlock(threads: readonly DesignThread[], index: number): string {
+  const thread = getSpoolThread(threads[index]);
+  return isStopThread(threads, index) && !thread.machineFunction ? STOP_LABEL : formatThreadName(thread);
 }
 
 export function PlayerStatus({ playback, threads }: PlayerStatusProps): ReactElement {
   const { pattern, blockIndex, stitchNumber } = useStore(playback);
   const { width, fontScale } = useWindowDimensions();
   const isCompact = width / Math.min(fontScale, MAX_BAR_FONT_SCALE) < MIN_FULL_LABEL_WIDTH;
-  const { noun, name } = describeBlock(threads, blockIndex);
+  const name = describeBlock(threads, blockIndex);
   const blockLabel = `${blockIndex + 1} of ${threads.length} · ${name}`;
   // Single lines keep the panel's height, and so the canvas's size, constant during playback.
   const lineProps = { numberOfLines: 1, maxFontSizeMultiplier: MAX_BAR_FONT_SCALE };
@@ -49,7 +44,7 @@ export function PlayerStatus({ playback, threads }: PlayerStatusProps): ReactEle
       <ThreadSwatch hex={getThreadHex(threads[blockIndex])} />
       <View style={styles.text}>
         <Text variant="bodyStrong" {...lineProps}>
-          {isCompact ? blockLabel : `${noun} ${blockLabel}`}
+          {isCompact ? blockLabel : `Step ${blockLabel}`}
         </Text>
         <Text variant="caption" color="textMuted" isTabular {...lineProps}>
           {`Stitch ${formatCount(stitchNumber)} of ${formatCount(pattern.stitchCount)}`}
