@@ -1,6 +1,8 @@
+import { useNavigation } from '@react-navigation/native';
 import Image from 'lucide-react-native/icons/image';
 import Pencil from 'lucide-react-native/icons/pencil';
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
+import Settings from 'lucide-react-native/icons/settings';
 import Trash from 'lucide-react-native/icons/trash';
 import Undo from 'lucide-react-native/icons/undo-2';
 
@@ -20,6 +22,7 @@ const SHARED_IMAGE_SIZE_PX = 2048;
 const PROGRESS_MESSAGE_DURATION_MS = 60_000;
 
 export function useViewerMenu(onRename: () => void): MenuItem[] {
+  const navigation = useNavigation();
   const services = useServices();
   const renderer = useRenderer();
   const { design, renderSource } = useOpenDesign();
@@ -64,6 +67,7 @@ export function useViewerMenu(onRename: () => void): MenuItem[] {
       onPress: () => shareAction.run(shareImage, "Couldn't share the image. Try again."),
     },
     { label: 'Rename', icon: Pencil, onPress: onRename },
+    { label: 'Settings', icon: Settings, onPress: () => navigation.navigate('Settings') },
     { label: 'Delete', icon: Trash, isDestructive: true, onPress: deleteAndGoBack },
   ];
 }

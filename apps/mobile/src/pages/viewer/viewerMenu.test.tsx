@@ -7,6 +7,7 @@ import {
   listLibraryNames,
   openInViewer,
   pressButton,
+  pressControl,
   restartApp,
   selectMenuItem,
 } from '../../../../../dev/testing/appDriver';
@@ -29,6 +30,16 @@ it('saves a rotation with the design', async () => {
   await restartApp(services);
 
   expect(screen.getByTestId('design-card')).toHaveTextContent(/30\.0 × 40\.0 mm/);
+});
+
+it('changes the units without leaving the design', async () => {
+  await launchInViewer();
+
+  await selectMenuItem('Settings');
+  await pressControl('radio', /^in/i);
+  await pressButton('Back');
+
+  expect(screen.getByTestId('status-strip')).toHaveTextContent(/^1\.57 × 1\.18 in/);
 });
 
 it('undoes a rotation from the menu', async () => {
