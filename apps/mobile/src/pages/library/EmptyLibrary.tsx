@@ -26,7 +26,7 @@ export function EmptyLibrary(): ReactElement {
           )
         }
         title="No designs yet — open an embroidery file to begin."
-        description="PES, DST, JEF, VP3, ZIP and more. No account, no tracking."
+        description={'PES, DST, JEF, VP3, ZIP and more.\nNo account, no tracking.'}
       />
     </ScrollContent>
   );
