@@ -1,6 +1,6 @@
 import { createPatternFromCommands, createThread, type CommandLiteral } from '@tambour/pattern';
 
-import { buildEmb } from '../../packages/formats/src/reading/testing/buildEmb';
+import { buildEmb } from '../fixtures/formats/buildEmb';
 import { createDesignFile, type FixtureFile } from './designFixtures';
 
 /** 110 × 110 mm: 10 mm too large for a 4 × 4 in hoop on both axes. */

@@ -2,11 +2,8 @@ import fc from 'fast-check';
 
 import { DesignReadError, isColorSidecarName, readColorSidecar } from '@tambour/formats';
 
-import { findResultFault } from '../../../packages/formats/src/reading/testing/findResultFault';
-import {
-  applyMutations,
-  mutationsArbitrary,
-} from '../../../packages/formats/src/reading/testing/mutations';
+import { findResultFault } from '../../drivers/findResultFault';
+import { applyMutations, mutationsArbitrary } from '../../fixtures/formats/mutations';
 import { loadCorpus, type CorpusFile } from './corpusManifest';
 import { readOrRefuse } from './describeDesign';
 

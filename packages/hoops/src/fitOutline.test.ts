@@ -1,8 +1,8 @@
 import { rotatePattern } from '@tambour/pattern';
 import fc from 'fast-check';
 
+import { createTestPattern } from '../../../dev/fixtures/hoopFixtures';
 import { createFitOutline, createSizeOutline, rotateFitOutline } from './fitOutline';
-import { createTestPattern } from './testFixtures';
 
 describe('createFitOutline', () => {
   test('keeps only the vertices of the folded hull', () => {

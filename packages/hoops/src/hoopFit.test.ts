@@ -1,9 +1,9 @@
 import { getSizeMm } from '@tambour/pattern';
 import fc from 'fast-check';
 
+import { createTestHoop, createTestPattern } from '../../../dev/fixtures/hoopFixtures';
 import { createSizeOutline } from './fitOutline';
 import { checkHoopFit, checkOutlineFit } from './hoopFit';
-import { createTestHoop, createTestPattern } from './testFixtures';
 
 const FITS = { verdict: 'fits', excessWidthMm: 0, excessHeightMm: 0 };
 

@@ -1,8 +1,6 @@
 import { Skia } from '@shopify/react-native-skia';
 import { convertHexToRgb, createPatternFromCommands, createThread } from '@tambour/pattern';
 
-import { createRenderer } from './createRenderer';
-import { FABRIC_PRESETS } from './fabrics';
 import {
   createStitchSource,
   createTestRenderer,
@@ -10,7 +8,9 @@ import {
   decodeImage,
   getDominantColor,
   readPixel,
-} from './testFixtures';
+} from '../../../dev/fixtures/rendererFixtures';
+import { createRenderer } from './createRenderer';
+import { FABRIC_PRESETS } from './fabrics';
 
 const source = createStitchSource(createTwoBlockPattern());
 

@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { createZipFile } from '../../../../dev/fixtures/archiveFixtures';
+import { buildEmb } from '../../../../dev/fixtures/formats/buildEmb';
 import { createEmbFile } from '../../../../dev/fixtures/previewOnlyFixtures';
 import {
   addToLibrary,
@@ -13,7 +14,6 @@ import {
 } from '../../../../dev/testing/appDriver';
 import { createDesignFile } from '../../../../dev/testing/designFixtures';
 import { chooseHoop } from '../../../../dev/testing/hoopDriver';
-import { buildEmb } from '../../../../packages/formats/src/reading/testing/buildEmb';
 
 const BADGE = createEmbFile('badge.EMB');
 const EXPLANATION =

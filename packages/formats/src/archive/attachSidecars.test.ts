@@ -1,5 +1,9 @@
+import {
+  listDesignLabels,
+  listFailureCodes,
+  scanFiles,
+} from '../../../../dev/drivers/archiveDriver';
 import { createColorListFile } from '../../../../dev/fixtures/archiveFixtures';
-import { listDesignLabels, listFailureCodes, scanFiles } from '../../../../dev/fixtures/scanFiles';
 import {
   createDesignFile,
   createTextFile,

@@ -1,4 +1,4 @@
-import { listDesignLabels, scanFiles } from '../../../../dev/fixtures/scanFiles';
+import { listDesignLabels, scanFiles } from '../../../../dev/drivers/archiveDriver';
 import { createDesignFile } from '../../../../dev/testing/designFixtures';
 
 it('groups the formats of one design across directories and letter case', async () => {

@@ -1,7 +1,7 @@
+import { listDesignLabels, scanFiles } from '../../../../dev/drivers/archiveDriver';
 import { createColorListFile } from '../../../../dev/fixtures/archiveFixtures';
-import { listDesignLabels, scanFiles } from '../../../../dev/fixtures/scanFiles';
+import { buildEmb } from '../../../../dev/fixtures/formats/buildEmb';
 import { createDesignFile, createRectanglePattern } from '../../../../dev/testing/designFixtures';
-import { buildEmb } from '../reading/testing/buildEmb';
 import { listMachines, writeDesign } from '../writing';
 import { choosePreferredFile } from './rankFiles';
 

@@ -1,14 +1,14 @@
 import { Zip, ZipDeflate } from 'fflate';
 
-import { createZipFile, patchZipFile } from '../../../../dev/fixtures/archiveFixtures';
 import {
   listDesignLabels,
   listFailureCodes,
   scanFiles,
   scanZip,
-} from '../../../../dev/fixtures/scanFiles';
+} from '../../../../dev/drivers/archiveDriver';
+import { createZipFile, patchZipFile } from '../../../../dev/fixtures/archiveFixtures';
+import { joinBytes } from '../../../../dev/fixtures/formats/buildBytes';
 import { createDesignFile, createTextFile } from '../../../../dev/testing/designFixtures';
-import { joinBytes } from '../reading/testing/buildBytes';
 import { readArchiveEntry, scanArchive } from './scanArchive';
 
 const ROSE = createDesignFile('rose.pes');

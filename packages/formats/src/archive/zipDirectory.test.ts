@@ -1,4 +1,9 @@
-import { buildHeader, encodeInteger, encodeLatin1, joinBytes } from '../reading/testing/buildBytes';
+import {
+  buildHeader,
+  encodeInteger,
+  encodeLatin1,
+  joinBytes,
+} from '../../../../dev/fixtures/formats/buildBytes';
 import { isZipArchive, readZipDirectory } from './zipDirectory';
 
 const PLACEHOLDER = 'FF FF FF FF';

@@ -1,12 +1,12 @@
 import fc from 'fast-check';
 
+import { findResultFault } from '../../../../dev/drivers/findResultFault';
+import { joinBytes } from '../../../../dev/fixtures/formats/buildBytes';
+import { applyMutations, mutationsArbitrary } from '../../../../dev/fixtures/formats/mutations';
+import { SAMPLE_FILES } from '../../../../dev/fixtures/formats/sampleFiles';
 import { listFormats } from '../registry';
 import { DesignReadError } from './designReadError';
 import { readDesign } from './readDesign';
-import { joinBytes } from './testing/buildBytes';
-import { findResultFault } from './testing/findResultFault';
-import { applyMutations, mutationsArbitrary } from './testing/mutations';
-import { SAMPLE_FILES } from './testing/sampleFiles';
 
 const PARAMETERS = { seed: 20, numRuns: 200 };
 /** The offsets that hold header fields in the samples, and those that hold their records. */

@@ -1,12 +1,12 @@
 import fc from 'fast-check';
 
+import { getOutcome, readCommands, readPattern } from '../../../../dev/drivers/readerDriver';
+import { encodeLatin1, joinBytes } from '../../../../dev/fixtures/formats/buildBytes';
+import { buildDst, buildJef, buildPec } from '../../../../dev/fixtures/formats/buildFiles';
+import { SAMPLE_FILES } from '../../../../dev/fixtures/formats/sampleFiles';
 import { listFormats } from '../registry';
 import { MAX_COMMAND_COUNT, MAX_FILE_BYTE_SIZE } from './limits';
 import { readDesign } from './readDesign';
-import { encodeLatin1, joinBytes } from './testing/buildBytes';
-import { buildDst, buildJef, buildPec } from './testing/buildFiles';
-import { getOutcome, readCommands, readPattern } from './testing/readSample';
-import { SAMPLE_FILES } from './testing/sampleFiles';
 
 const SIGNATURE_IDS =
   'pes pec phb phc dst dsb dsz tbf jef jef+ vp3 vp4 hus vip csd emd stx max spx zhs emb';

@@ -1,8 +1,8 @@
 import fc from 'fast-check';
 
+import { encodeLatin1, joinBytes } from '../../../../dev/fixtures/formats/buildBytes';
+import { applyMutations, mutationsArbitrary } from '../../../../dev/fixtures/formats/mutations';
 import { DesignReadError } from '../reading/designReadError';
-import { encodeLatin1, joinBytes } from '../reading/testing/buildBytes';
-import { applyMutations, mutationsArbitrary } from '../reading/testing/mutations';
 import { isColorSidecarName, readColorSidecar } from './readColorSidecar';
 
 const SIDECARS = {

@@ -1,14 +1,14 @@
 import { Skia } from '@shopify/react-native-skia';
 import { createPatternFromCommands, createThread } from '@tambour/pattern';
 
-import { createRenderer } from '../createRenderer';
 import {
   createStitchSource,
   createTestRenderer,
   createTwoBlockPattern,
   getDominantColor,
   readPixel,
-} from '../testFixtures';
+} from '../../../../dev/fixtures/rendererFixtures';
+import { createRenderer } from '../createRenderer';
 
 const TWO_BLOCK_SOURCE = createStitchSource(createTwoBlockPattern());
 const FIRST_BLOCK_END_INDEX = 21;

@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { createFakeServices } from '../../../../../dev/fakes/createFakeServices';
+import { buildEmb } from '../../../../../dev/fixtures/formats/buildEmb';
 import { createEmbFile } from '../../../../../dev/fixtures/previewOnlyFixtures';
 import {
   flushTimers,
@@ -12,7 +13,6 @@ import {
 import { createDamagedFile, createDesignFile } from '../../../../../dev/testing/designFixtures';
 import { chooseHoop } from '../../../../../dev/testing/hoopDriver';
 import { extractBodyText, extractRowTexts } from '../../../../../dev/testing/printoutFixtures';
-import { buildEmb } from '../../../../../packages/formats/src/reading/testing/buildEmb';
 
 const PREPARATION_TIMEOUT = { timeout: 10_000 };
 

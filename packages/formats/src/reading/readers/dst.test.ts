@@ -1,7 +1,12 @@
-import { encodeLatin1, joinBytes } from '../testing/buildBytes';
-import { buildDst } from '../testing/buildFiles';
-import { getOutcome, listBlockPoints, readCommands, readPattern } from '../testing/readSample';
-import { DST_RECORDS, SAMPLE_BLOCKS } from '../testing/sampleFiles';
+import {
+  getOutcome,
+  listBlockPoints,
+  readCommands,
+  readPattern,
+} from '../../../../../dev/drivers/readerDriver';
+import { encodeLatin1, joinBytes } from '../../../../../dev/fixtures/formats/buildBytes';
+import { buildDst } from '../../../../../dev/fixtures/formats/buildFiles';
+import { DST_RECORDS, SAMPLE_BLOCKS } from '../../../../../dev/fixtures/formats/sampleFiles';
 
 describe('records', () => {
   test('the weights of all set bits add up', () => {

@@ -1,6 +1,5 @@
-import { createDataView } from '../byteCursor';
-import { readDesign } from '../readDesign';
-import { joinBytes } from '../testing/buildBytes';
+import { getOutcome } from '../../../../../dev/drivers/readerDriver';
+import { joinBytes } from '../../../../../dev/fixtures/formats/buildBytes';
 import {
   buildCompoundFile,
   buildEmb,
@@ -8,8 +7,9 @@ import {
   buildPropertySet,
   DESIGN_STREAM_NAME,
   JPEG_BYTES,
-} from '../testing/buildEmb';
-import { getOutcome } from '../testing/readSample';
+} from '../../../../../dev/fixtures/formats/buildEmb';
+import { createDataView } from '../byteCursor';
+import { readDesign } from '../readDesign';
 import { openCompoundFile } from './compoundFile';
 
 const BMP_BYTES = joinBytes('42 4D 01 02 03 04');

@@ -1,5 +1,5 @@
-import { joinBytes } from '../testing/buildBytes';
-import { getOutcome, readCommands, readPattern } from '../testing/readSample';
+import { getOutcome, readCommands, readPattern } from '../../../../../dev/drivers/readerDriver';
+import { joinBytes } from '../../../../../dev/fixtures/formats/buildBytes';
 
 const THREE_JUMPS = '80040100'.repeat(3);
 

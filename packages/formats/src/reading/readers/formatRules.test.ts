@@ -1,16 +1,20 @@
 import { getSizeMm } from '@tambour/pattern';
 
-import { readDesign } from '../readDesign';
-import { buildHeader, encodeLatin1, joinBytes } from '../testing/buildBytes';
-import { buildDst } from '../testing/buildFiles';
 import {
   getOutcome,
   listBlockPoints,
   readCommands,
   readHexes,
   readPattern,
-} from '../testing/readSample';
-import { SAMPLE_BLOCKS, SAMPLE_FILES } from '../testing/sampleFiles';
+} from '../../../../../dev/drivers/readerDriver';
+import {
+  buildHeader,
+  encodeLatin1,
+  joinBytes,
+} from '../../../../../dev/fixtures/formats/buildBytes';
+import { buildDst } from '../../../../../dev/fixtures/formats/buildFiles';
+import { SAMPLE_BLOCKS, SAMPLE_FILES } from '../../../../../dev/fixtures/formats/sampleFiles';
+import { readDesign } from '../readDesign';
 
 const buildFile = (headerLength, records) => joinBytes(new Uint8Array(headerLength), records);
 

@@ -1,7 +1,10 @@
-import { joinBytes, packBits } from '../testing/buildBytes';
-import { buildHusContainer, buildLiteralStream } from '../testing/buildFiles';
-import { getOutcome, readCommands, readPattern } from '../testing/readSample';
-import { HUS_STREAMS } from '../testing/sampleFiles';
+import { getOutcome, readCommands, readPattern } from '../../../../../dev/drivers/readerDriver';
+import { joinBytes, packBits } from '../../../../../dev/fixtures/formats/buildBytes';
+import {
+  buildHusContainer,
+  buildLiteralStream,
+} from '../../../../../dev/fixtures/formats/buildFiles';
+import { HUS_STREAMS } from '../../../../../dev/fixtures/formats/sampleFiles';
 import { decompressHusStream } from './husCompression';
 
 const buildHus = (recordCount, streams, colors = '0000 0100') =>

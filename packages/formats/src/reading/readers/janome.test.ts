@@ -1,6 +1,6 @@
-import { buildJef } from '../testing/buildFiles';
-import { getOutcome, readHexes, readPattern } from '../testing/readSample';
-import { JEF_RECORDS, SAMPLE_FILES } from '../testing/sampleFiles';
+import { getOutcome, readHexes, readPattern } from '../../../../../dev/drivers/readerDriver';
+import { buildJef } from '../../../../../dev/fixtures/formats/buildFiles';
+import { JEF_RECORDS, SAMPLE_FILES } from '../../../../../dev/fixtures/formats/sampleFiles';
 
 test.each([
   ['one zero-length jump', '80020000', 1],

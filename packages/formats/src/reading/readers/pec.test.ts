@@ -1,8 +1,8 @@
 import { getSizeMm } from '@tambour/pattern';
 
-import { buildPec, buildPecBlock, buildPes } from '../testing/buildFiles';
-import { getOutcome, readCommands, readPattern } from '../testing/readSample';
-import { PEC_RECORDS } from '../testing/sampleFiles';
+import { getOutcome, readCommands, readPattern } from '../../../../../dev/drivers/readerDriver';
+import { buildPec, buildPecBlock, buildPes } from '../../../../../dev/fixtures/formats/buildFiles';
+import { PEC_RECORDS } from '../../../../../dev/fixtures/formats/sampleFiles';
 
 test('each axis is short or long independently', () => {
   expect(readCommands(buildPec('0A6E 804600 008FBA A104AE3D 0000 FF'), 'pec')).toEqual([

@@ -1,7 +1,12 @@
-import { buildHeader, encodeInteger, encodeLatin1, joinBytes } from '../testing/buildBytes';
-import { buildPecBlock, buildPes } from '../testing/buildFiles';
-import { readHexes, readPattern } from '../testing/readSample';
-import { PEC_RECORDS } from '../testing/sampleFiles';
+import { readHexes, readPattern } from '../../../../../dev/drivers/readerDriver';
+import {
+  buildHeader,
+  encodeInteger,
+  encodeLatin1,
+  joinBytes,
+} from '../../../../../dev/fixtures/formats/buildBytes';
+import { buildPecBlock, buildPes } from '../../../../../dev/fixtures/formats/buildFiles';
+import { PEC_RECORDS } from '../../../../../dev/fixtures/formats/sampleFiles';
 
 const NO_METADATA = '00 00 00 00 00';
 const FIRST_OBJECT = joinBytes('0100 FFFF0000 0700', encodeLatin1('CEmbOne'));

@@ -1,7 +1,7 @@
+import { listBlockPoints, readHexes, readPattern } from '../../../../../dev/drivers/readerDriver';
+import { SAMPLE_BLOCKS, SAMPLE_FILES } from '../../../../../dev/fixtures/formats/sampleFiles';
 import { listFormats } from '../../registry';
 import { readDesign } from '../readDesign';
-import { listBlockPoints, readHexes, readPattern } from '../testing/readSample';
-import { SAMPLE_BLOCKS, SAMPLE_FILES } from '../testing/sampleFiles';
 
 const ONE_COLOR_IDS = ['max', 'spx'];
 const stitchFormats = listFormats().filter((format) => !format.isPreviewOnly);

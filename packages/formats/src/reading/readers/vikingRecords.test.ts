@@ -1,7 +1,12 @@
 import { getSizeMm } from '@tambour/pattern';
 
-import { buildShv, buildVp3 } from '../testing/buildFiles';
-import { getOutcome, listBlockPoints, readCommands, readPattern } from '../testing/readSample';
+import {
+  getOutcome,
+  listBlockPoints,
+  readCommands,
+  readPattern,
+} from '../../../../../dev/drivers/readerDriver';
+import { buildShv, buildVp3 } from '../../../../../dev/fixtures/formats/buildFiles';
 
 const LONG_MOVE = '8001 00C8 0000 8002';
 

@@ -1,5 +1,10 @@
-import { buildXxx } from '../testing/buildFiles';
-import { getOutcome, readCommands, readHexes, readPattern } from '../testing/readSample';
+import {
+  getOutcome,
+  readCommands,
+  readHexes,
+  readPattern,
+} from '../../../../../dev/drivers/readerDriver';
+import { buildXxx } from '../../../../../dev/fixtures/formats/buildFiles';
 
 const END_AND_SLOTS = '7F7F0214 0000 00FF0000 0000FF00 000000FF';
 

@@ -1,6 +1,9 @@
-import { MAX_COMMAND_COUNT, MAX_SIDE_MM } from '../limits';
-import type { DesignReadResult } from '../readDesign';
-import { summarizeDesign } from '../summarizeDesign';
+import {
+  MAX_COMMAND_COUNT,
+  MAX_SIDE_MM,
+  summarizeDesign,
+  type DesignReadResult,
+} from '@tambour/formats';
 
 /** Describes the first guarantee of `readDesign` that `result` breaks, or returns null. */
 export function findResultFault(result: DesignReadResult): string | null {

@@ -1,7 +1,5 @@
+import { DesignReadError, readDesign } from '@tambour/formats';
 import { CommandKind, type CommandLiteral, type StitchPattern } from '@tambour/pattern';
-
-import { DesignReadError } from '../designReadError';
-import { readDesign } from '../readDesign';
 
 /** The outcome, or the code of the refusal. */
 export function getOutcome(bytes: Uint8Array, fileName: string): string {
