@@ -6,12 +6,7 @@ import Animated, { FadeInDown } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { createThemedStyles } from '../../theme/createThemedStyles';
-import {
-  FLOATING_SHADOW,
-  MIN_TOUCH_SIZE,
-  radius,
-  spacing,
-} from '../../theme/metrics';
+import { FLOATING_SHADOW, MIN_TOUCH_SIZE, radius, spacing } from '../../theme/metrics';
 import { Icon } from '../Icon';
 import { Text } from '../Text';
 import { Touchable } from '../Touchable';

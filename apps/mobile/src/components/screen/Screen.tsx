@@ -53,7 +53,10 @@ export function Screen({
         <KeyboardAvoidingView behavior="padding" style={styles.fill}>
           <View style={styles.fill}>{children}</View>
           {footer ? (
-            <View onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)} style={styles.footer}>
+            <View
+              onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)}
+              style={styles.footer}
+            >
               <View style={styles.footerContent}>{footer}</View>
             </View>
           ) : null}

@@ -26,7 +26,11 @@ export function DesignViewer(): ReactElement {
   const bottomControlsHeight = hasSidePanel ? 0 : controlsHeight;
 
   return (
-    <Screen title={design.displayName} menuItems={menuItems} bottomControlsHeight={bottomControlsHeight}>
+    <Screen
+      title={design.displayName}
+      menuItems={menuItems}
+      bottomControlsHeight={bottomControlsHeight}
+    >
       <View style={[styles.body, hasSidePanel && styles.sideBySide]}>
         <CanvasArea controlsHeight={bottomControlsHeight} playback={playback} />
         <View

@@ -28,7 +28,9 @@ const MIN_FULL_LABEL_WIDTH = 360;
 /** Names the spool that Design Info and the worksheet name. */
 function describeBlock(threads: readonly DesignThread[], index: number): string {
   const thread = getSpoolThread(threads[index]);
-  return isStopThread(threads, index) && !thread.machineFunction ? STOP_LABEL : formatThreadName(thread);
+  return isStopThread(threads, index) && !thread.machineFunction
+    ? STOP_LABEL
+    : formatThreadName(thread);
 }
 
 export function PlayerStatus({ playback, threads }: PlayerStatusProps): ReactElement {
