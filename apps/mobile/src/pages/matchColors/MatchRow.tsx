@@ -95,14 +95,6 @@ function describeMatch(thread: DesignThread): string {
   return `${formatChartName(match.thread)} · ${formatDeltaE(match.deltaE)}`;
 }
 
-function listWarnings(thread: DesignThread): string[] {
-  if (thread.match === null) return [];
-  return [
-    ...(hasAssumedColor(thread) ? ['Assumed color'] : []),
-    ...(isWeakMatch(thread.match.deltaE) ? ['Weak match'] : []),
-  ];
-}
-
 const useStyles = createThemedStyles((colors) => ({
   row: {
     minHeight: 60,
