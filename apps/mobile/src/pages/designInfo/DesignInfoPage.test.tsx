@@ -49,7 +49,7 @@ describe('summary', () => {
     ];
     await openInfo({ name: 'rose.exp', bytes: Uint8Array.from(records.flat()) });
 
-    for (const figure of ['Stitches: 8', 'Jumps: 3', 'Trims: 1', 'Color changes: 2']) {
+    for (const figure of ['Stitches: 8', 'Jumps: 3', 'Trim: 1', 'Color changes: 2']) {
       expect(screen.getByLabelText(figure)).toBeOnTheScreen();
     }
   });

@@ -45,7 +45,12 @@ export function SummaryCard(): ReactElement {
           value={formatCount(design.stitchCount)}
         />
         {pattern && <Figure label="Jumps" value={formatCount(design.jumpCount)} />}
-        {pattern && <Figure label="Trims" value={formatCount(design.trimCount)} />}
+        {pattern && (
+          <Figure
+            label={design.trimCount === 1 ? 'Trim' : 'Trims'}
+            value={formatCount(design.trimCount)}
+          />
+        )}
         {areColorChangesKnown && (
           <Figure label="Color changes" value={formatCount(design.colorChangeCount)} />
         )}
