@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { AssumedColorsBanner } from '../../components/AssumedColorsBanner';
 import { Banner } from '../../components/Banner';
 import { Screen } from '../../components/screen/Screen';
 import { PAGE_LIST_PROPS } from '../../components/screen/ScrollContent';
@@ -15,7 +16,7 @@ import { StitchCheck } from './StitchCheck';
 import { SummaryCard } from './SummaryCard';
 
 export function DesignInfoPage(): ReactElement {
-  const { design, pattern } = useOpenDesign();
+  const { design, pattern, threads } = useOpenDesign();
 
   const header = (
     <View>
@@ -32,6 +33,10 @@ export function DesignInfoPage(): ReactElement {
         )}
         <SummaryCard />
         {pattern && <StitchCheck pattern={pattern} />}
+        <AssumedColorsBanner
+          threads={threads}
+          description="The file doesn't store them. The color chart that came with the design has the real ones."
+        />
       </View>
       <SectionTitle title="Threads, in sewing order" />
     </View>

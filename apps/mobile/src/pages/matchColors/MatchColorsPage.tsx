@@ -1,13 +1,13 @@
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { AssumedColorsBanner } from '../../components/AssumedColorsBanner';
 import { Button } from '../../components/Button';
 import { CardSectionList } from '../../components/CardSectionList';
 import { DiscardChangesGuard } from '../../components/DiscardChangesGuard';
 import { Screen } from '../../components/screen/Screen';
 import { SectionNote } from '../../components/Section';
 import { spacing } from '../../theme/metrics';
-import { AssumedColorsBanner } from './AssumedColorsBanner';
 import { MatchActions } from './MatchActions';
 import { MatchIntroduction } from './MatchIntroduction';
 import { MatchRow } from './MatchRow';
@@ -31,7 +31,10 @@ export function MatchColorsPage(): ReactElement {
         header={
           <>
             <MatchSourcePicker />
-            <AssumedColorsBanner threads={threads} />
+            <AssumedColorsBanner
+              threads={threads}
+              description="The file doesn't store them. Set the real colors first, or the matches will be guesses too."
+            />
           </>
         }
         emptyState={<MatchIntroduction threads={threads} />}

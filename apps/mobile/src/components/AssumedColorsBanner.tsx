@@ -1,15 +1,19 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
-import { Banner } from '../../components/Banner';
-import { hasAssumedColor } from '../../designs/threadDisplay';
-import type { DesignThread } from '../../types/design';
+import { hasAssumedColor } from '../designs/threadDisplay';
+import type { DesignThread } from '../types/design';
+import { Banner } from './Banner';
 
 interface AssumedColorsBannerProps {
   threads: readonly DesignThread[];
+  description: string;
 }
 
-export function AssumedColorsBanner({ threads }: AssumedColorsBannerProps): ReactElement | null {
+export function AssumedColorsBanner({
+  threads,
+  description,
+}: AssumedColorsBannerProps): ReactElement | null {
   const navigation = useNavigation();
   const assumedThreads = threads.filter(hasAssumedColor);
   if (assumedThreads.length === 0) return null;
@@ -21,7 +25,7 @@ export function AssumedColorsBanner({ threads }: AssumedColorsBannerProps): Reac
           ? 'These colors are guesses'
           : 'Some colors are guesses'
       }
-      description="The file doesn't store them. Set the real colors first, or the matches will be guesses too."
+      description={description}
       action={{
         label: 'Set colors',
         onPress: () => navigation.navigate('Recolor', { threadIndex: assumedThreads[0].index }),
