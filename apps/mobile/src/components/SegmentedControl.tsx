@@ -14,6 +14,8 @@ interface SegmentedControlProps<Value extends string> {
   options: readonly { value: Value; label: string; isDisabled?: boolean }[];
   value: Value;
   onChange: (value: Value) => void;
+  /** Takes only the width of its labels. Under Yoga, growing segments also widen their track. */
+  isCompact?: boolean;
   style?: StyleProp<ViewStyle>;
 }
 
@@ -37,7 +39,11 @@ export function SegmentedControl<Value extends string>(
             disabled={isDisabled}
             hitSlop={{ top: TRACK_PADDING, bottom: TRACK_PADDING }}
             onPress={() => props.onChange(value)}
-            style={[styles.segment, isSelected && styles.selected]}
+            style={[
+              styles.segment,
+              !props.isCompact && styles.growing,
+              isSelected && styles.selected,
+            ]}
           >
             <Text
               variant={isSelected ? 'captionStrong' : 'label'}
@@ -61,7 +67,6 @@ const useStyles = createThemedStyles((colors) => ({
     backgroundColor: colors.border,
   },
   segment: {
-    flexGrow: 1,
     flexShrink: 1,
     minWidth: 56,
     minHeight: MIN_TOUCH_SIZE - 2 * TRACK_PADDING,
@@ -69,5 +74,6 @@ const useStyles = createThemedStyles((colors) => ({
     paddingHorizontal: spacing.md,
     borderRadius: radius.banner - TRACK_PADDING,
   },
+  growing: { flexGrow: 1 },
   selected: { backgroundColor: colors.surfaceRaised },
 }));

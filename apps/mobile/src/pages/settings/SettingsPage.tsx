@@ -43,6 +43,7 @@ export function SettingsPage({ navigation }: PageProps<'Settings'>): ReactElemen
             title="Units"
             trailing={
               <SegmentedControl
+                isCompact
                 accessibilityLabel="Units"
                 options={UNIT_OPTIONS}
                 value={settings.units}
@@ -54,6 +55,7 @@ export function SettingsPage({ navigation }: PageProps<'Settings'>): ReactElemen
             title="Paper size"
             trailing={
               <SegmentedControl
+                isCompact
                 accessibilityLabel="Paper size"
                 options={PAPER_SIZE_OPTIONS}
                 value={settings.paperSize}

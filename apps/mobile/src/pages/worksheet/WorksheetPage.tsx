@@ -37,6 +37,7 @@ export function WorksheetPage(): ReactElement {
       ]}
       value={kind}
       onChange={setKind}
+      isCompact={!isLandscape}
       style={!isLandscape && styles.centered}
     />
   );
