@@ -39,7 +39,7 @@ export function SummaryCard(): ReactElement {
           </Text>
         </View>
       </View>
-      <View style={styles.figures}>
+      <View style={styles.figureArea}><View style={styles.figures}>
         <Figure
           label={pattern ? 'Stitches' : 'Stitches (includes jumps)'}
           value={formatCount(design.stitchCount)}
@@ -56,14 +56,14 @@ export function SummaryCard(): ReactElement {
         )}
       </View>
       {estimate && (
-        <View style={styles.figures}>
+        <View style={styles.figureArea}><View style={styles.figures}>
           <Figure label="Sewing time" value={formatDuration(estimate.durationMinutes)} />
           <Figure label="Top thread" value={formatThreadLength(estimate.topThreadMeters, units)} />
           <Figure
             label="Bobbin thread"
             value={formatThreadLength(estimate.bobbinThreadMeters, units)}
           />
-        </View>
+        </View></View>
       )}
     </Card>
   );
@@ -95,13 +95,13 @@ const styles = StyleSheet.create({
     paddingLeft: spacing.lg,
   },
   headerText: { flex: 1 },
+  // The padding is outside the row, because Yoga resolves a percent minWidth against the row's parent.
+  figureArea: { paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
   figures: {
     flexDirection: 'row',
     flexWrap: 'wrap',
     justifyContent: 'space-between',
     gap: spacing.md,
-    paddingHorizontal: spacing.lg,
-    paddingVertical: spacing.md,
   },
   figure: { maxWidth: '100%' },
   halfRow: { minWidth: '46%' },

@@ -107,7 +107,7 @@ const useStyles = createThemedStyles((colors) => ({
     backgroundColor: colors.background,
   },
   tile: {
-    minWidth: '18%',
+    minWidth: 56,
     flexGrow: 1,
     gap: 2,
     paddingBottom: spacing.sm,
