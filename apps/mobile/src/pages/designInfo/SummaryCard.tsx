@@ -39,7 +39,7 @@ export function SummaryCard(): ReactElement {
           </Text>
         </View>
       </View>
-      <View style={styles.figureArea}><View style={styles.figures}>
+      <FigureRow>
         <Figure
           label={pattern ? 'Stitches' : 'Stitches (includes jumps)'}
           value={formatCount(design.stitchCount)}
@@ -54,18 +54,27 @@ export function SummaryCard(): ReactElement {
         {areColorChangesKnown && (
           <Figure label="Color changes" value={formatCount(design.colorChangeCount)} />
         )}
-      </View>
+      </FigureRow>
       {estimate && (
-        <View style={styles.figureArea}><View style={styles.figures}>
+        <FigureRow>
           <Figure label="Sewing time" value={formatDuration(estimate.durationMinutes)} />
           <Figure label="Top thread" value={formatThreadLength(estimate.topThreadMeters, units)} />
           <Figure
             label="Bobbin thread"
             value={formatThreadLength(estimate.bobbinThreadMeters, units)}
           />
-        </View></View>
+        </FigureRow>
       )}
     </Card>
+  );
+}
+
+/** The padding is outside the row, because Yoga resolves a percent minWidth against the row's parent. */
+function FigureRow({ children }: { children: ReactNode }): ReactElement {
+  return (
+    <View style={styles.figureArea}>
+      <View style={styles.figures}>{children}</View>
+    </View>
   );
 }
 
@@ -95,7 +104,6 @@ const styles = StyleSheet.create({
     paddingLeft: spacing.lg,
   },
   headerText: { flex: 1 },
-  // The padding is outside the row, because Yoga resolves a percent minWidth against the row's parent.
   figureArea: { paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
   figures: {
     flexDirection: 'row',
