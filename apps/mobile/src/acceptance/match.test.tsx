@@ -60,6 +60,17 @@ it.each([
   expect(listStepLabels()).toEqual([expect.stringMatching(expectedLabel)]);
 });
 
+it('Design Info flags a saved weak match', async () => {
+  await launchOnPage('Match Colors', createDesignFile('rose.pes'));
+
+  await findMatches('Madeira Rayon');
+  await pressButton('Save matches');
+  await pressButton('Done');
+  await pressButton('Info');
+
+  expect(listStepLabels()).toEqual([expect.stringMatching(/^Step 1, 1378 .*, Weak match,/)]);
+});
+
 it('a PES in palette colors gets its own codes from Brother Embroidery', async () => {
   const pattern = createRectanglePattern({ threadHexes: ['#0E1F7C', '#FE370F', '#F993BC'] });
   const bytes = writeDesign(pattern, 'pes', { pesVersion: 1 });

@@ -7,6 +7,7 @@ import {
   formatThreadName,
   getEffectiveThread,
   getSpoolThread,
+  listMatchWarnings,
   MACHINE_FUNCTION_NOTE,
   STOP_LABEL,
 } from '../designs/threadDisplay';
@@ -32,6 +33,7 @@ export function ThreadRow({ thread, isStop, onPress }: ThreadRowProps): ReactEle
   const { index, stitchCount } = thread;
   const title = formatThreadName(getSpoolThread(thread));
   const details = listThreadDetails(thread);
+  const warnings = listMatchWarnings(thread);
   const isEditable = thread.source.machineFunction === null;
   const spokenStitchCount =
     stitchCount === null ? null : formatQuantity(stitchCount, 'stitch', 'stitches');
@@ -39,6 +41,7 @@ export function ThreadRow({ thread, isStop, onPress }: ThreadRowProps): ReactEle
     `Step ${index + 1}`,
     title,
     ...details,
+    ...warnings,
     isStop && 'Stop',
     spokenStitchCount,
   ]
@@ -64,9 +67,12 @@ export function ThreadRow({ thread, isStop, onPress }: ThreadRowProps): ReactEle
             {detail}
           </Text>
         ))}
-        {isStop && (
-          <View style={styles.tag}>
-            <Tag label={STOP_LABEL} tone="neutral" />
+        {(isStop || warnings.length > 0) && (
+          <View style={styles.tags}>
+            {warnings.map((warning) => (
+              <Tag key={warning} label={warning} tone="warning" />
+            ))}
+            {isStop && <Tag label={STOP_LABEL} tone="neutral" />}
           </View>
         )}
       </View>
@@ -108,9 +114,8 @@ function listThreadDetails(thread: DesignThread): string[] {
     : brand
       ? `${hex} · ${brand}`
       : 'Your color';
-  const sourceValues = source.isAssumed
-    ? ['Assumed color']
-    : [override && source.hex, source.brand, source.code, source.name];
+  if (source.isAssumed) return [spoolLine];
+  const sourceValues = [override && source.hex, source.brand, source.code, source.name];
   const sourceText = sourceValues.filter(Boolean).join(' ');
   return sourceText ? [spoolLine, `File: ${sourceText}`] : [spoolLine];
 }
@@ -133,6 +138,6 @@ const useStyles = createThemedStyles((colors) => ({
     columnGap: spacing.sm,
   },
   title: { flexShrink: 1 },
-  tag: { alignItems: 'flex-start', marginTop: spacing.xs },
+  tags: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.xs, marginTop: spacing.xs },
   chevron: { width: 18 },
 }));

@@ -4,7 +4,7 @@ import {
   MACHINE_FUNCTION_LABELS,
   type PatternThread,
 } from '@tambour/pattern';
-import type { ChartThread } from '@tambour/threads';
+import { isWeakMatch, type ChartThread } from '@tambour/threads';
 
 import type { DesignThread } from '../types/design';
 import { formatChartName } from './chartText';
@@ -19,6 +19,15 @@ export function getThreadHex({ source, override }: DesignThread): string {
 
 export function hasAssumedColor({ source, override }: DesignThread): boolean {
   return source.isAssumed && override === null;
+}
+
+/** The reasons to doubt the thread's match, as tag labels. */
+export function listMatchWarnings(thread: DesignThread): string[] {
+  if (thread.match === null) return [];
+  return [
+    ...(hasAssumedColor(thread) ? ['Assumed color'] : []),
+    ...(isWeakMatch(thread.match.deltaE) ? ['Weak match'] : []),
+  ];
 }
 
 export function isStopThread(threads: readonly DesignThread[], index: number): boolean {

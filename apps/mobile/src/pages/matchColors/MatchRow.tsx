@@ -1,4 +1,4 @@
-import { isWeakMatch, type ThreadList, type ThreadMatch } from '@tambour/threads';
+import type { ThreadList, ThreadMatch } from '@tambour/threads';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import type { ReactElement } from 'react';
@@ -13,7 +13,7 @@ import { formatChartName, formatDeltaE } from '../../designs/chartText';
 import {
   formatThreadName,
   getSpoolThread,
-  hasAssumedColor,
+  listMatchWarnings,
   MACHINE_FUNCTION_NOTE,
 } from '../../designs/threadDisplay';
 import { isMachineFunction } from '../../designs/threadEdits';
@@ -36,7 +36,7 @@ export function MatchRow(props: MatchRowProps): ReactElement {
   const styles = useStyles();
   const title = formatThreadName(getSpoolThread(thread));
   const subtitle = describeMatch(thread);
-  const warnings = listWarnings(thread);
+  const warnings = listMatchWarnings(thread);
   const accessibilityLabel = [`Step ${thread.index + 1}`, title, subtitle, ...warnings].join(', ');
 
   const summary = (
