@@ -15,6 +15,8 @@ import { MatchSourcePicker } from './MatchSourcePicker';
 import { useMatchDraft } from './useMatchDraft';
 import { useMatchLists } from './useMatchLists';
 
+const MATCH_NOTE = 'The lower the ΔE number, the closer the color. Check against the spool.';
+
 export function MatchColorsPage(): ReactElement {
   const lists = useMatchLists();
   const draft = useMatchDraft(lists);
@@ -35,6 +37,7 @@ export function MatchColorsPage(): ReactElement {
               threads={threads}
               description="The file doesn't store them. Set the real colors first, or the matches will be guesses too."
             />
+            {hasMatches && <SectionNote text={MATCH_NOTE} />}
           </>
         }
         emptyState={<MatchIntroduction threads={threads} />}
@@ -49,7 +52,6 @@ export function MatchColorsPage(): ReactElement {
         )}
         footer={
           <View style={styles.footer}>
-            {hasMatches && <SectionNote text="Lower ΔE is closer. Check against the spool." />}
             {draft.hasSavedMatches && (
               <Button label="Clear saved matches" variant="plain" onPress={draft.removeMatches} />
             )}
@@ -64,4 +66,4 @@ export function MatchColorsPage(): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({ footer: { gap: spacing.sm } });
+const styles = StyleSheet.create({ footer: { marginTop: spacing.sm } });
