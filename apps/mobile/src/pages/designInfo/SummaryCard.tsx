@@ -44,7 +44,12 @@ export function SummaryCard(): ReactElement {
           label={pattern ? 'Stitches' : 'Stitches (includes jumps)'}
           value={formatCount(design.stitchCount)}
         />
-        {pattern && <Figure label="Jumps" value={formatCount(design.jumpCount)} />}
+        {pattern && (
+          <Figure
+            label={design.jumpCount === 1 ? 'Jump' : 'Jumps'}
+            value={formatCount(design.jumpCount)}
+          />
+        )}
         {pattern && (
           <Figure
             label={design.trimCount === 1 ? 'Trim' : 'Trims'}
@@ -52,7 +57,10 @@ export function SummaryCard(): ReactElement {
           />
         )}
         {areColorChangesKnown && (
-          <Figure label="Color changes" value={formatCount(design.colorChangeCount)} />
+          <Figure
+            label={design.colorChangeCount === 1 ? 'Color change' : 'Color changes'}
+            value={formatCount(design.colorChangeCount)}
+          />
         )}
       </FigureRow>
       {estimate && (
