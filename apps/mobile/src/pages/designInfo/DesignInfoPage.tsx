@@ -33,10 +33,12 @@ export function DesignInfoPage(): ReactElement {
         )}
         <SummaryCard />
         {pattern && <StitchCheck pattern={pattern} />}
-        <AssumedColorsBanner
-          threads={threads}
-          description="The file doesn't store them. The color chart that came with the design has the real ones."
-        />
+        {pattern && (
+          <AssumedColorsBanner
+            threads={threads}
+            description="The file doesn't store them. The color chart that came with the design has the real ones."
+          />
+        )}
       </View>
       <SectionTitle title="Threads, in sewing order" />
     </View>

@@ -7,13 +7,14 @@ import { Tag } from '../../components/Tag';
 import { Text } from '../../components/Text';
 import { useSettings } from '../../contexts/StoreContext';
 import { formatStitchCount } from '../../designs/designText';
+import { hasAssumedColor } from '../../designs/threadDisplay';
 import { useHoopFit, type HoopFit } from '../../designs/useHoopFit';
 import { useOpenDesign } from '../../designs/useOpenDesign';
 import { spacing, WRAPPING_FILL } from '../../theme/metrics';
 
 export function StatusStrip(): ReactElement {
   const { units } = useSettings();
-  const { design } = useOpenDesign();
+  const { design, pattern, threads } = useOpenDesign();
   const hoopFit = useHoopFit();
   return (
     <View testID="status-strip" style={styles.strip}>
@@ -21,6 +22,7 @@ export function StatusStrip(): ReactElement {
       <Text variant="caption" color="textMuted" style={styles.stitchCount}>
         {formatStitchCount(design)}
       </Text>
+      {pattern && threads.some(hasAssumedColor) && <Tag tone="neutral" label="Assumed colors" />}
       {hoopFit && <VerdictTag {...hoopFit} />}
     </View>
   );
