@@ -1,8 +1,7 @@
 import { listHoops } from '@tambour/hoops';
-import Plus from 'lucide-react-native/icons/plus';
 import type { ReactElement } from 'react';
 
-import { Button } from '../../components/Button';
+import { AddAndDoneButtons } from '../../components/AddAndDoneButtons';
 import { groupByBrand } from '../../components/groupByBrand';
 import { HoopRow } from '../../components/hoops/HoopRow';
 import { PageIntroduction } from '../../components/PageIntroduction';
@@ -21,11 +20,9 @@ export function OwnedHoopsPage({ navigation }: PageProps<'OwnedHoops'>): ReactEl
     <Screen
       title="My hoops"
       footer={
-        <Button
-          label="Add a custom hoop"
-          variant="secondary"
-          icon={Plus}
-          onPress={() => navigation.navigate('CustomHoop')}
+        <AddAndDoneButtons
+          addLabel="Add a custom hoop"
+          onAdd={() => navigation.navigate('CustomHoop')}
         />
       }
     >

@@ -1,9 +1,8 @@
 import { getThreadKey, listThreadCharts, searchThreads, type ChartThread } from '@tambour/threads';
-import Plus from 'lucide-react-native/icons/plus';
 import Spool from 'lucide-react-native/icons/spool';
 import { useDeferredValue, useMemo, useState, type ReactElement } from 'react';
 
-import { Button } from '../../components/Button';
+import { AddAndDoneButtons } from '../../components/AddAndDoneButtons';
 import { CardSectionList } from '../../components/CardSectionList';
 import { ChartThreadRow } from '../../components/ChartThreadRow';
 import { EmptyState } from '../../components/EmptyState';
@@ -58,10 +57,9 @@ export function OwnedThreadsPage({ navigation }: PageProps<'OwnedThreads'>): Rea
       title="My threads"
       footer={
         query === '' && (
-          <Button
-            label="Add from a chart"
-            icon={Plus}
-            onPress={() => navigation.navigate('OwnedChartPicker')}
+          <AddAndDoneButtons
+            addLabel="Add from a chart"
+            onAdd={() => navigation.navigate('OwnedChartPicker')}
           />
         )
       }
