@@ -6,7 +6,7 @@ import {
   formatSize,
   formatThreadLength,
 } from '@tambour/pattern';
-import { useMemo, type ReactElement } from 'react';
+import { useMemo, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Card } from '../../components/Card';
