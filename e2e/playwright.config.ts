@@ -25,6 +25,7 @@ export default defineConfig({
   projects: [
     { name: 'flows', testDir: 'flows' },
     { name: 'screenshots', testDir: 'screenshots', use: { deviceScaleFactor: 2 } },
+    { name: 'benchmark', testDir: '../dev/tools/benchmark/preview', testMatch: '*.bench.ts' },
   ],
   webServer: {
     command: 'npm start -w @tambour/preview',

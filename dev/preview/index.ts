@@ -11,6 +11,8 @@ async function startPreview(): Promise<void> {
   // The Skia module reads the CanvasKit global when it is evaluated, so the app is imported afterwards.
   const { App, createPreviewServices } = await import('./previewModules');
   const services = await createPreviewServices();
+  // The benchmark times the app's startup from here, without the loading of the stand-ins.
+  performance.mark('app-start');
   registerRootComponent(() => createElement(App, { services }));
 }
 

@@ -16,11 +16,19 @@ export interface CorpusFile {
   expected: CorpusExpectation;
 }
 
+export function getCorpusDirectory(): string {
+  return process.env.CORPUS_DIRECTORY ?? '../shared/corpus';
+}
+
+export function hasCorpus(): boolean {
+  return existsSync(join(getCorpusDirectory(), 'manifest.json'));
+}
+
 /** Loads every entry of `$CORPUS_DIRECTORY/manifest.json`. */
 export function loadCorpus(): CorpusFile[] {
-  const corpusDirectory = process.env.CORPUS_DIRECTORY ?? '../shared/corpus';
+  const corpusDirectory = getCorpusDirectory();
   const manifestPath = join(corpusDirectory, 'manifest.json');
-  if (!existsSync(manifestPath)) {
+  if (!hasCorpus()) {
     throw new Error(`${manifestPath} does not exist; set CORPUS_DIRECTORY.`);
   }
   const entries = JSON.parse(readFileSync(manifestPath, 'utf8')) as Pick<

@@ -19,7 +19,11 @@ export class NewerSchemaError extends Error {
 }
 
 /** Opens and migrates the database. When this throws, no stored data has been changed. */
-export function openStorage({ openDatabase, documents, computeSha256 }: Services): Storage {
+export function openStorage({
+  openDatabase,
+  documents,
+  computeSha256,
+}: Pick<Services, 'openDatabase' | 'documents' | 'computeSha256'>): Storage {
   const database = openDatabase();
   const [{ user_version: schemaVersion }] = database.query<{ user_version: number }>(
     'PRAGMA user_version',
