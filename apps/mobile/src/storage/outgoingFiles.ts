@@ -19,7 +19,8 @@ export function formatSafeFileName({
   baseName,
   extension,
 }: Pick<OutgoingFile, 'baseName' | 'extension'>): string {
-  const safeText = baseName.replace(/[\p{Cc}/\\:*?"<>|%#]+/gu, '_').replace(/^[\s.]+/, '');
+  // expo-file-system leaves brackets unescaped in a URI, which Android's `URI.create` rejects.
+  const safeText = baseName.replace(/[\p{Cc}/\\:*?"<>|%#[\]]+/gu, '_').replace(/^[\s.]+/, '');
   const safeBaseName = [...safeText].slice(0, MAX_BASE_NAME_LENGTH).join('').trim() || 'design';
   return extension ? `${safeBaseName}.${extension}` : safeBaseName;
 }
