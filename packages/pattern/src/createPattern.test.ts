@@ -1,4 +1,5 @@
-import { createPatternFromCommands, createThread } from './index';
+import { createPatternFromCommands } from './createPatternFromCommands';
+import { createThread } from './thread';
 
 const RED = createThread('#FF0000');
 const BLUE = createThread('#0000FF');

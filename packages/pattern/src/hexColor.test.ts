@@ -1,4 +1,4 @@
-import { convertHexToRgb, convertRgbToHex, isDarkColor, parseHexColor } from './index';
+import { convertHexToRgb, convertRgbToHex, isDarkColor, parseHexColor } from './hexColor';
 
 describe('parseHexColor', () => {
   it.each([

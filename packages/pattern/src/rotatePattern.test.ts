@@ -1,4 +1,6 @@
-import { createPatternFromCommands, createThread, rotatePattern, rotateSize } from './index';
+import { createPatternFromCommands } from './createPatternFromCommands';
+import { rotatePattern, rotateSize } from './rotatePattern';
+import { createThread } from './thread';
 
 const pattern = createPatternFromCommands(
   [

@@ -1,9 +1,6 @@
-import {
-  createPatternFromCommands,
-  createThread,
-  decodeStitchCache,
-  encodeStitchCache,
-} from './index';
+import { createPatternFromCommands } from './createPatternFromCommands';
+import { decodeStitchCache, encodeStitchCache } from './stitchCache';
+import { createThread } from './thread';
 
 const pattern = createPatternFromCommands(
   [[0.5, -3], 'trim', ['jump', 40, 40], 'colorChange', [41, 42]],

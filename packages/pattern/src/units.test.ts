@@ -1,4 +1,4 @@
-import { formatQuantity, formatSize } from './index';
+import { formatQuantity, formatSize } from './units';
 
 it.each([
   ['mm', '77.0 × 90.8 mm'],

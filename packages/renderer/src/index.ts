@@ -1,11 +1,22 @@
-export * from './camera';
-export * from './createRenderer';
+export {
+  convertScreenToDesign,
+  getFitCamera,
+  panCamera,
+  zoomCamera,
+  type Camera,
+  type CameraLayout,
+} from './camera';
+export { createRenderer, type Renderer } from './createRenderer';
 export { DEFAULT_FABRIC_HEX, FABRIC_PRESETS, type FabricPreset } from './fabrics';
-export { convertPatternToDesign, getRegionRectMm, getSquareSideMm, type Rect } from './region';
-export type { RenderPriority } from './renderQueue';
-export * from './renderSource';
-export type { Scene } from './scene/scene';
-export * from './scene/sceneFrame';
+export { convertPatternToDesign, getRegionRectMm, getSquareSideMm } from './region';
+export { getSourceSizeMm, type RenderSource, type StitchSource } from './renderSource';
+export { Scene } from './scene/scene';
+export {
+  EMPTY_SCENE_FRAME,
+  type SceneFrame,
+  type SceneStatus,
+  type StitchLayerFrame,
+} from './scene/sceneFrame';
 export type { Viewport } from './scene/viewportRegion';
 export { getFabricEffect, getFabricUniforms } from './shaders/effects';
 export { createOffscreenSurface, type RegionImage } from './surface';

@@ -2,7 +2,7 @@ import type { PatternThread, SizeMm } from '@tambour/pattern';
 
 import type { DesignReadResult } from '../reading/readDesign';
 import { summarizeDesign } from '../reading/summarizeDesign';
-import type { FormatId } from '../registry';
+import type { FormatId } from '../registry/formatEntry';
 import type { ArchiveEntry } from './archiveEntry';
 
 /** One readable entry. It holds no stitches. */

@@ -1,6 +1,7 @@
 import { DesignReadError } from '../reading/designReadError';
-import { listFormats, splitFileName } from '../registry';
-import { isColorSidecarName } from '../sidecars';
+import { splitFileName } from '../registry/fileNames';
+import { listFormats } from '../registry/formats';
+import { isColorSidecarName } from '../sidecars/readColorSidecar';
 import { ArchiveError } from './archiveError';
 import { isArchiveLimitError } from './archiveLimits';
 import type { ZipEntry } from './zipDirectory';

@@ -1,6 +1,6 @@
 import type { PatternThread } from '@tambour/pattern';
 
-import { COLOR_SIDECAR_EXTENSIONS, splitFileName } from '../registry';
+import { COLOR_SIDECAR_EXTENSIONS, splitFileName } from '../registry/fileNames';
 import { hasOwnColors, type ArchiveFile } from './archiveDesign';
 import { getBaseNameKey, type ArchiveEntry } from './archiveEntry';
 

@@ -2,7 +2,8 @@ import { listDesignLabels, scanFiles } from '../../../../dev/drivers/archiveDriv
 import { createColorListFile } from '../../../../dev/fixtures/archiveFixtures';
 import { buildEmb } from '../../../../dev/fixtures/formats/buildEmb';
 import { createDesignFile, createRectanglePattern } from '../../../../dev/testing/designFixtures';
-import { listMachines, writeDesign } from '../writing';
+import { listMachines } from '../writing/machines';
+import { writeDesign } from '../writing/writeDesign';
 import { choosePreferredFile } from './rankFiles';
 
 const OPTIONS = { widthMm: 30, heightMm: 20, threadHexes: ['#123456'] };

@@ -1,6 +1,6 @@
-import { getMachinePalette } from '../palettes';
-import { getFormat, listFormats } from '../registry';
-import type { Machine } from '../writing';
+import { getMachinePalette } from '../palettes/machinePalettes';
+import { getFormat, listFormats } from '../registry/formats';
+import type { Machine } from '../writing/machines';
 import { hasOwnColors, type ArchiveDesign, type ArchiveFile } from './archiveDesign';
 
 const OUTCOME_RANKS = { design: 2, damaged: 1, previewOnly: 0 };

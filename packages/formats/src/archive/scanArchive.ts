@@ -1,5 +1,5 @@
 import { readDesign, type DesignReadResult } from '../reading/readDesign';
-import { readColorSidecar } from '../sidecars';
+import { readColorSidecar } from '../sidecars/readColorSidecar';
 import { createArchiveFile, type ArchiveDesign, type ArchiveFile } from './archiveDesign';
 import {
   createEntryFailure,

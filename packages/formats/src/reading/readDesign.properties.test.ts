@@ -4,7 +4,7 @@ import { findResultFault } from '../../../../dev/drivers/findResultFault';
 import { joinBytes } from '../../../../dev/fixtures/formats/buildBytes';
 import { applyMutations, mutationsArbitrary } from '../../../../dev/fixtures/formats/mutations';
 import { SAMPLE_FILES } from '../../../../dev/fixtures/formats/sampleFiles';
-import { listFormats } from '../registry';
+import { listFormats } from '../registry/formats';
 import { DesignReadError } from './designReadError';
 import { readDesign } from './readDesign';
 

@@ -4,7 +4,7 @@ import { getOutcome, readCommands, readPattern } from '../../../../dev/drivers/r
 import { encodeLatin1, joinBytes } from '../../../../dev/fixtures/formats/buildBytes';
 import { buildDst, buildJef, buildPec } from '../../../../dev/fixtures/formats/buildFiles';
 import { SAMPLE_FILES } from '../../../../dev/fixtures/formats/sampleFiles';
-import { listFormats } from '../registry';
+import { listFormats } from '../registry/formats';
 import { MAX_COMMAND_COUNT, MAX_FILE_BYTE_SIZE } from './limits';
 import { readDesign } from './readDesign';
 

@@ -1,5 +1,7 @@
-import { listFormats, splitFileName, type FormatEntry, type FormatId } from '../registry';
-import { isColorSidecarName } from '../sidecars';
+import { splitFileName } from '../registry/fileNames';
+import type { FormatEntry, FormatId } from '../registry/formatEntry';
+import { listFormats } from '../registry/formats';
+import { isColorSidecarName } from '../sidecars/readColorSidecar';
 import { parseOrNull } from './byteCursor';
 import { DesignReadError } from './designReadError';
 import { hasForeignSignature } from './foreignFiles';

@@ -1,7 +1,7 @@
 import { convertRgbToHex, createThread, type PatternThread } from '@tambour/pattern';
 
-import { findPaletteThread, type MachinePaletteId } from '../palettes';
 import type { ThreadEntry } from '../palettes/assumedColors';
+import { findPaletteThread, type MachinePaletteId } from '../palettes/machinePalettes';
 
 /** The hex of the R, G and B bytes at the start of `rgbBytes`. */
 export function decodeHex(rgbBytes: Uint8Array): string {

@@ -5,7 +5,11 @@ import { DesignReadError } from '../reading/designReadError';
 import { hasForeignSignature, isText } from '../reading/foreignFiles';
 import { cleanLabel, decodeText } from '../reading/headerText';
 import { decodeHex, decodeRgbTable } from '../reading/threadEntries';
-import { isColorSidecarExtension, splitFileName, type ColorSidecarExtension } from '../registry';
+import {
+  isColorSidecarExtension,
+  splitFileName,
+  type ColorSidecarExtension,
+} from '../registry/fileNames';
 
 /** Room for 1,000 threads with long names. */
 const MAX_SIDECAR_BYTE_SIZE = 256 * 1024;

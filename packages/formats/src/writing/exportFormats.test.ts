@@ -1,4 +1,4 @@
-import { listExportFormats } from '..';
+import { listExportFormats } from './exportFormats';
 
 test('lists the targets with their machines, the most used first', () => {
   expect(listExportFormats().map(({ label, machineLabel }) => [label, machineLabel])).toEqual([

@@ -1,4 +1,5 @@
-import { listFormats, type FormatId } from '../registry';
+import type { FormatId } from '../registry/formatEntry';
+import { listFormats } from '../registry/formats';
 import type { FormatWriter } from './formatWriter';
 import type { WriteOptions } from './writeOptions';
 

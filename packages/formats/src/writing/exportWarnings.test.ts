@@ -5,7 +5,10 @@ import {
   createSquareBlocks,
   RED,
 } from '../../../../dev/fixtures/writerFixtures';
-import { listExportFormats, listExportWarnings, readDesign, writeDesign } from '..';
+import { readDesign } from '../reading/readDesign';
+import { listExportFormats } from './exportFormats';
+import { listExportWarnings } from './exportWarnings';
+import { writeDesign } from './writeDesign';
 
 const ASSUMED = createThread('#336699', { isAssumed: true });
 const NAMED = createThread('#123456', { brand: 'Madeira', code: '1147', name: 'Christmas Red' });

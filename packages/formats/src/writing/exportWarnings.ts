@@ -5,7 +5,7 @@ import {
   type PatternThread,
   type StitchPattern,
 } from '@tambour/pattern';
-import type { FormatId } from '../registry';
+import type { FormatId } from '../registry/formatEntry';
 import { DesignWriteError, type ExceededLimit } from './designWriteError';
 import { encodeDesign } from './encodeDesign';
 import { getWriter } from './exportFormats';

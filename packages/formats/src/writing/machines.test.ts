@@ -1,4 +1,4 @@
-import { getPreferredExportFormatId, listMachines } from '..';
+import { getPreferredExportFormatId, listMachines } from './machines';
 
 test('every machine has its own id and a preferred export format', () => {
   const entries = listMachines().map((machine) => [

@@ -1,5 +1,5 @@
 import MACHINES from '../../data/machines.json';
-import type { FormatId } from '../registry';
+import type { FormatId } from '../registry/formatEntry';
 import { isWritableFormatId } from './exportFormats';
 
 export interface Machine {

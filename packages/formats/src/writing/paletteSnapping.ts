@@ -1,6 +1,11 @@
 import type { PatternThread } from '@tambour/pattern';
 import { computeDeltaE, convertHexToLab, type Lab } from '@tambour/threads';
-import { findPaletteThread, getMachinePalette, type MachinePaletteId } from '../palettes';
+
+import {
+  findPaletteThread,
+  getMachinePalette,
+  type MachinePaletteId,
+} from '../palettes/machinePalettes';
 
 interface PaletteThread extends PatternThread {
   /** The value that the file stores. */

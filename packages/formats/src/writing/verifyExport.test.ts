@@ -5,7 +5,9 @@ import {
   RED,
   TWO_BLOCK_PATTERN,
 } from '../../../../dev/fixtures/writerFixtures';
-import { listExportFormats, verifyExport, writeDesign } from '..';
+import { listExportFormats } from './exportFormats';
+import { verifyExport } from './verifyExport';
+import { writeDesign } from './writeDesign';
 
 const SQUARE = createSquareBlocks([RED]);
 const writeCommands = (commands) => writeDesign(createPatternFromCommands(commands, [RED]), 'dst');

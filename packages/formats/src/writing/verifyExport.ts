@@ -1,7 +1,8 @@
 import { getSizeMm, type StitchPattern } from '@tambour/pattern';
 import { DesignReadError } from '../reading/designReadError';
 import { readDesign } from '../reading/readDesign';
-import { getFormat, type FormatId } from '../registry';
+import type { FormatId } from '../registry/formatEntry';
+import { getFormat } from '../registry/formats';
 
 const MEASURE_KINDS = ['stitchCount', 'widthMm', 'heightMm', 'blockCount'] as const;
 

@@ -2,7 +2,9 @@ import { createPatternFromCommands, createThread, convertRgbToHex } from '@tambo
 import fc from 'fast-check';
 import { createSquare, createSquareBlocks, RED } from '../../../../dev/fixtures/writerFixtures';
 import { checkConversions } from '../../../../dev/tools/corpus/checkConversions';
-import { DesignWriteError, readDesign, writeDesign } from '..';
+import { readDesign } from '../reading/readDesign';
+import { DesignWriteError } from './designWriteError';
+import { writeDesign } from './writeDesign';
 
 const convertToDst = (commands, options) =>
   readDesign(writeDesign(createPatternFromCommands(commands, [RED]), 'dst', options), 'a.dst')

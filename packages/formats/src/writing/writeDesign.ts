@@ -1,5 +1,5 @@
 import type { StitchPattern } from '@tambour/pattern';
-import type { FormatId } from '../registry';
+import type { FormatId } from '../registry/formatEntry';
 import { encodeDesign } from './encodeDesign';
 import { getWriter } from './exportFormats';
 import type { WriteOptions } from './writeOptions';

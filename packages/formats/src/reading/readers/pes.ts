@@ -1,7 +1,7 @@
 import { convertHexToRgb, convertRgbToHex } from '@tambour/pattern';
 
-import { findPaletteThread } from '../../palettes';
 import type { ThreadEntry } from '../../palettes/assumedColors';
+import { findPaletteThread } from '../../palettes/machinePalettes';
 import { readUint32At } from '../byteCursor';
 import { createMetadata, decodeText } from '../headerText';
 import type { ReaderResult } from '../readerResult';

@@ -1,6 +1,6 @@
 import { listBlockPoints, readHexes, readPattern } from '../../../../../dev/drivers/readerDriver';
 import { SAMPLE_BLOCKS, SAMPLE_FILES } from '../../../../../dev/fixtures/formats/sampleFiles';
-import { listFormats } from '../../registry';
+import { listFormats } from '../../registry/formats';
 import { readDesign } from '../readDesign';
 
 const ONE_COLOR_IDS = ['max', 'spx'];

@@ -6,7 +6,7 @@ import {
   RED,
   TWO_BLOCK_PATTERN,
 } from '../../../../../dev/fixtures/writerFixtures';
-import { writeDesign } from '../..';
+import { writeDesign } from '../writeDesign';
 
 const readHeader = (bytes) => String.fromCharCode(...bytes.subarray(0, 512));
 

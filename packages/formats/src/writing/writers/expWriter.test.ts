@@ -7,7 +7,8 @@ import {
   RED,
   TWO_BLOCK_PATTERN,
 } from '../../../../../dev/fixtures/writerFixtures';
-import { readDesign, writeDesign } from '../..';
+import { readDesign } from '../../reading/readDesign';
+import { writeDesign } from '../writeDesign';
 
 test('writes the expected bytes', () => {
   expect(formatBytes(writeDesign(TWO_BLOCK_PATTERN, 'exp'))).toBe(

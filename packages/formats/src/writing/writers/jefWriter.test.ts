@@ -7,7 +7,8 @@ import {
   readInt32Values,
   TWO_BLOCK_PATTERN,
 } from '../../../../../dev/fixtures/writerFixtures';
-import { readDesign, writeDesign } from '../..';
+import { readDesign } from '../../reading/readDesign';
+import { writeDesign } from '../writeDesign';
 
 const JANOME_RED = createThread('#FF0000'); // Index 10.
 const JANOME_BLACK = createThread('#000000'); // Index 1.

@@ -8,7 +8,7 @@ import {
   RED,
   TWO_BLOCK_PATTERN,
 } from '../../../../../dev/fixtures/writerFixtures';
-import { writeDesign } from '../..';
+import { writeDesign } from '../writeDesign';
 
 const ICON_LENGTH = 6 * 38;
 

@@ -8,7 +8,8 @@ import {
   RED,
   TWO_BLOCK_PATTERN,
 } from '../../../../../dev/fixtures/writerFixtures';
-import { readDesign, writeDesign } from '../..';
+import { readDesign } from '../../reading/readDesign';
+import { writeDesign } from '../writeDesign';
 
 const writePecBlock = (pattern) => formatBytes(writeDesign(pattern, 'pec').subarray(8));
 

@@ -7,7 +7,7 @@ import {
   RED,
   TWO_BLOCK_PATTERN,
 } from '../../../../../dev/fixtures/writerFixtures';
-import { writeDesign } from '../..';
+import { writeDesign } from '../writeDesign';
 
 /** The needle that each block selects; 0 is a stop. */
 function listNeedles(threads) {

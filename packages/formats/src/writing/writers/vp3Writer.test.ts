@@ -7,7 +7,8 @@ import {
   RED,
   TWO_BLOCK_PATTERN,
 } from '../../../../../dev/fixtures/writerFixtures';
-import { readDesign, writeDesign } from '../..';
+import { readDesign } from '../../reading/readDesign';
+import { writeDesign } from '../writeDesign';
 
 const PRODUCER = `00 38 ${formatBytes(Buffer.from('Produced by     Software Ltd', 'utf16le').swap16())}`;
 

@@ -3,7 +3,7 @@ import {
   normalizeListing,
   TWO_BLOCK_PATTERN,
 } from '../../../../../dev/fixtures/writerFixtures';
-import { writeDesign } from '../..';
+import { writeDesign } from '../writeDesign';
 
 test('writes the expected bytes', () => {
   expect(formatBytes(writeDesign(TWO_BLOCK_PATTERN, 'xxx'))).toBe(

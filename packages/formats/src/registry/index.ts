@@ -1,3 +1,0 @@
-export * from './fileNames';
-export * from './formatEntry';
-export * from './formats';

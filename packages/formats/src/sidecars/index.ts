@@ -1,2 +1,0 @@
-export * from './applyColorSidecar';
-export * from './readColorSidecar';
