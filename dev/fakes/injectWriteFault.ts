@@ -1,9 +1,9 @@
 import type { FakeServices } from './createFakeServices';
 
 /** `fail` rejects one write. `kill` rejects that write and every later one, as if the process had ended. */
-export type FaultMode = 'fail' | 'kill';
+type FaultMode = 'fail' | 'kill';
 
-export interface WriteFault {
+interface WriteFault {
   /** False when the operation made too few writes to reach the fault. */
   hasFired(): boolean;
 }

@@ -13,7 +13,7 @@ export interface FixtureFile {
   bytes: Uint8Array;
 }
 
-export interface RectangleOptions {
+interface RectangleOptions {
   widthMm?: number;
   heightMm?: number;
   /** One color block each. */

@@ -10,7 +10,7 @@ import { convertToIncomingFile } from './appDriver';
 import type { FixtureFile } from './designFixtures';
 
 /** The app without its screens. */
-export interface HeadlessApp {
+interface HeadlessApp {
   services: FakeServices;
   stores: Stores;
 }

@@ -3,7 +3,7 @@ import path from 'node:path';
 const FORBIDDEN_PACKAGE_PATTERN = /(^|\/)node_modules\/(sql\.js|react-native-web)\//;
 
 /** Metro writes an index map, with one section per module. */
-export type SourceMap = { sources: string[] } | { sections: { map: SourceMap }[] };
+type SourceMap = { sources: string[] } | { sections: { map: SourceMap }[] };
 
 export function listSources(sourceMap: SourceMap): string[] {
   return 'sections' in sourceMap

@@ -8,7 +8,7 @@ export const LONG_STITCH_MM = 12.1;
 /** A stitch shorter than this, but not of zero length, is short. */
 export const SHORT_STITCH_MM = 0.3;
 /** Short stitches are reported only in a sequence of at least this many. */
-export const MIN_SHORT_STITCH_SEQUENCE_LENGTH = 5;
+const MIN_SHORT_STITCH_SEQUENCE_LENGTH = 5;
 /** This many stitches at each end of a run may be lock stitches, which are short on purpose. */
 const LOCK_STITCH_COUNT = 6;
 

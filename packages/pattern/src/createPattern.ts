@@ -7,7 +7,7 @@ import {
   type StitchPattern,
 } from './stitchPattern';
 
-export interface PatternInput extends CommandArrays {
+interface PatternInput extends CommandArrays {
   threads: readonly PatternThread[];
   metadata?: PatternMetadata;
   sequinCount?: number;

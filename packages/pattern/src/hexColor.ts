@@ -1,5 +1,5 @@
 /** sRGB channels from 0 to 255. */
-export type Rgb = readonly [red: number, green: number, blue: number];
+type Rgb = readonly [red: number, green: number, blue: number];
 
 export function convertHexToRgb(hex: string): Rgb {
   const value = parseInt(hex.slice(1), 16);

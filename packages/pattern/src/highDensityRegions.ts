@@ -2,9 +2,9 @@ import type { Point } from './bounds';
 import { CommandKind, UNITS_PER_MM, type StitchPattern } from './stitchPattern';
 
 /** The side of the square in which needle points are counted. */
-export const HIGH_DENSITY_WINDOW_MM = 1.5;
+const HIGH_DENSITY_WINDOW_MM = 1.5;
 /** A window with this many needle points or more is dense. */
-export const HIGH_DENSITY_POINT_COUNT = 40;
+const HIGH_DENSITY_POINT_COUNT = 40;
 
 /** A window is 3 × 3 cells, centered on the cell of a needle point. */
 const CELL_SIZE = (HIGH_DENSITY_WINDOW_MM * UNITS_PER_MM) / 3;

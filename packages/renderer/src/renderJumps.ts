@@ -14,7 +14,7 @@ import { convertHexToUniform, drawWithShader } from './shaders/effects';
 import { JUMP_QUAD_HALF_WIDTH_PT, JUMP_SOURCE } from './shaders/jumpSource';
 import { beginRegion, readRegion, type RegionImage } from './surface';
 
-export interface JumpPass {
+interface JumpPass {
   pattern: StitchPattern;
   region: Region;
   lineHex: string;

@@ -1,4 +1,4 @@
-export interface ThreadDataSource {
+interface ThreadDataSource {
   name: string;
   url: string;
   license: string;

@@ -2,7 +2,7 @@ import { useRef, useState } from 'react';
 
 import { showMessage } from './messages/showMessage';
 
-export interface AsyncAction {
+interface AsyncAction {
   isRunning: boolean;
   /** Ignored while an earlier call is running. A rejection shows `failureMessage`. */
   run(action: () => Promise<void>, failureMessage: string): void;

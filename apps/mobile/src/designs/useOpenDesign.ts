@@ -6,7 +6,7 @@ import { useOpenDesignStore } from '../contexts/StoreContext';
 import type { OpenDesign } from '../stores/openDesignStore';
 import { createRenderSource } from './createRenderSource';
 
-export interface OpenDesignView extends OpenDesign {
+interface OpenDesignView extends OpenDesign {
   /** Rotated; null for a preview-only design. Its `threads` lack sidecar colors and recolors. */
   pattern: StitchPattern | null;
   renderSource: RenderSource;

@@ -7,7 +7,7 @@ const OUTGOING_DIRECTORY = 'outgoing';
 /** 60 code points take at most 240 bytes of UTF-8, within the 255-byte limit on a file name. */
 const MAX_BASE_NAME_LENGTH = 60;
 
-export interface OutgoingFile {
+interface OutgoingFile {
   /** User text; characters that file systems reject are replaced. */
   baseName: string;
   extension: string;

@@ -38,7 +38,7 @@ export interface ArchiveSessionState {
 }
 
 /** The import of one archive: scan, the user's selection unless there is one design, then import. */
-export interface ArchiveSession {
+interface ArchiveSession {
   store: StoreApi<ArchiveSessionState>;
   /** @throws ArchiveError when the archive is refused. */
   runImport(): Promise<ImportSummary>;

@@ -9,7 +9,7 @@ import { listThreads } from '../storage/threadRepository';
 import { hasCurrentThumbnail, saveThumbnail } from '../storage/thumbnails';
 import type { LibraryState } from './libraryStore';
 
-export const THUMBNAIL_SIZE_PX = 384;
+const THUMBNAIL_SIZE_PX = 384;
 
 export interface ThumbnailRequest {
   designId: string;

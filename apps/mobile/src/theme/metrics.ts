@@ -5,7 +5,7 @@ export const radius = { tag: 8, control: 12, banner: 14, card: 18, sheet: 28, pi
 export const MIN_TOUCH_SIZE = 48;
 export const BUTTON_HEIGHT = 54;
 /** Forms and lists keep this readable width on tablets. */
-export const MAX_CONTENT_WIDTH = 640;
+const MAX_CONTENT_WIDTH = 640;
 
 export const PRESSED_OPACITY = 0.65;
 export const DISABLED_OPACITY = 0.4;

@@ -4,7 +4,7 @@ const MIN_TABLET_SIDE = 600;
 const MAX_SIDE_PANEL_WIDTH = 372;
 const MAX_SIDE_PANEL_FRACTION = 0.52;
 
-export interface WindowLayout {
+interface WindowLayout {
   isTablet: boolean;
   /** On tablets and in landscape, the Viewer's controls and the sheets stand beside the canvas. Else null. */
   sidePanelWidth: number | null;

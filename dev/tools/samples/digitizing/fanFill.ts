@@ -44,7 +44,7 @@ export function getFanRay(fan: Fan, across: number): Curve {
   return (along) => fan(across, along);
 }
 
-export function getFanContour(fan: Fan, along: number): Curve {
+function getFanContour(fan: Fan, along: number): Curve {
   return (across) => fan(across, along);
 }
 

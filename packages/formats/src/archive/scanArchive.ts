@@ -17,14 +17,14 @@ import { listEntries } from './listEntries';
 import { compareRichness } from './rankFiles';
 import { isZipArchive } from './zipDirectory';
 
-export interface ArchiveContents {
+interface ArchiveContents {
   /** By name, then from the smallest to the largest. Empty only when `failures` is not. */
   designs: ArchiveDesign[];
   /** Designs, their sidecars and nested archives that could not be read. */
   failures: EntryFailure[];
 }
 
-export interface ScanOptions {
+interface ScanOptions {
   signal: AbortSignal;
   onProgress?: (completedCount: number, totalCount: number) => void;
   /** The only access to the stitches, which the scan drops before it reads the next entry. */

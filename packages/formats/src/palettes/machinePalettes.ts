@@ -5,7 +5,7 @@ import palettes from '../../data/machinePalettes.json';
 /** SEW files use the `jef` palette. */
 export type MachinePaletteId = keyof typeof palettes;
 
-export interface MachinePaletteEntry {
+interface MachinePaletteEntry {
   /** The value stored in files. It is not the array position: palettes have offsets and gaps. */
   index: number;
   hex: string;

@@ -1,6 +1,6 @@
 import type { MetadataKey, PatternMetadata } from '@tambour/pattern';
 
-export type TextEncoding = 'windows-1252' | 'utf-8' | 'utf-16le' | 'utf-16be';
+type TextEncoding = 'windows-1252' | 'utf-8' | 'utf-16le' | 'utf-16be';
 
 export function decodeText(bytes: Uint8Array, encoding: TextEncoding = 'windows-1252'): string {
   return new TextDecoder(encoding).decode(bytes);

@@ -8,7 +8,7 @@ const MEASURE_KINDS = ['stitchCount', 'widthMm', 'heightMm', 'blockCount'] as co
 
 type MeasureKind = (typeof MEASURE_KINDS)[number];
 
-export type ExportMismatch =
+type ExportMismatch =
   /** The bytes do not open as an undamaged design of the target format. */
   { kind: 'unreadable' } | { kind: MeasureKind; expected: number; actual: number };
 

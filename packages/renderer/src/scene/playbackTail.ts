@@ -10,7 +10,7 @@ import {
   type Chunk,
 } from '../stitchMesh';
 
-export interface TailRequest {
+interface TailRequest {
   /** The chunks before this one are in the cached image. */
   startChunkIndex: number;
   /** The commands before this one are sewn. */

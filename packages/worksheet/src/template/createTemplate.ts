@@ -4,7 +4,7 @@ import { createTemplatePreview } from './templatePreview';
 import { countTemplatePages, MAX_TEMPLATE_PAGE_COUNT } from './tileGrid';
 
 /** `html` is for the screen only: printing it would not keep the scale. */
-export interface Template extends HtmlDocument {
+interface Template extends HtmlDocument {
   pdfBytes: Uint8Array;
 }
 

@@ -14,7 +14,7 @@ export interface ExportNotice {
   alternativeFormatLabel?: string;
 }
 
-export interface NoticeContext {
+interface NoticeContext {
   units: Units;
   isDamaged: boolean;
   hoopFitResult: HoopFitResult | null;

@@ -7,7 +7,7 @@ import {
   type ExportSource,
 } from './exportPlan';
 
-export interface DeferredPlan {
+interface DeferredPlan {
   /** Null until the first plan is ready. */
   plan: ExportPlan | null;
   /** True while `plan` lags behind the arguments. */

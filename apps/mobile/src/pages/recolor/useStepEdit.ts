@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { listSameColorIndexes, setOverride } from '../../designs/threadEdits';
 import type { DesignThread, ThreadOverride } from '../../types/design';
 
-export type RecolorScope = 'step' | 'color';
+type RecolorScope = 'step' | 'color';
 
 interface StepEdit {
   /** The steps that had this step's color when editing began. */

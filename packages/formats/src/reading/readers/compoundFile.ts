@@ -26,7 +26,7 @@ interface SectorStore {
 }
 
 /** Returns the named stream, or null when it is absent or damaged. */
-export type StreamReader = (name: string) => Uint8Array | null;
+type StreamReader = (name: string) => Uint8Array | null;
 
 /**
  * Opens an [MS-CFB] container. Streams are copied on demand and no chain can outgrow the file.

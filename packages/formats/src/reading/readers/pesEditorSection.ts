@@ -23,7 +23,7 @@ export interface PesTableThread {
   isFunction: boolean;
 }
 
-export interface PesEditorSection {
+interface PesEditorSection {
   metadata: PatternMetadata;
   threadTable: PesTableThread[];
 }

@@ -33,7 +33,7 @@ export interface SignMagnitudeLayout {
   stepsPerUnit?: number;
 }
 
-export interface SignMagnitudeRecords {
+interface SignMagnitudeRecords {
   result: ReaderResult;
   endOffset: number;
   /** The share of stitches and jumps among the records. */

@@ -55,7 +55,7 @@ export function decodeTernaryRecords(
   return false;
 }
 
-export interface TernarySample {
+interface TernarySample {
   /** Excludes tape leader and the end record. */
   recordCount: number;
   validCount: number;

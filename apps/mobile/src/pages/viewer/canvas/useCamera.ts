@@ -9,7 +9,7 @@ import {
 import { useCallback, useLayoutEffect, useRef, useState } from 'react';
 import { Easing, useSharedValue, withTiming, type SharedValue } from 'react-native-reanimated';
 
-export interface CameraControls {
+interface CameraControls {
   /** Changes on every frame of a gesture or animation, without a React render. */
   camera: SharedValue<Camera>;
   /** Where the camera last came to rest, or where it is animating to. */

@@ -3,7 +3,7 @@ import { useCallback, useState } from 'react';
 
 import { createPlayback, type Playback } from './playbackStore';
 
-export interface PlaybackControls {
+interface PlaybackControls {
   /** Null while the player is closed. */
   playback: Playback | null;
   openPlayer(): void;
