@@ -7,7 +7,7 @@ import {
   listExportFormats,
   listExportWarnings,
   readDesign,
-  splitFileName,
+  parseFileName,
   verifyExport,
   writeDesign,
   type ExportWarning,
@@ -38,7 +38,7 @@ export function runConvertCommand(args: string[], printMessage: (line: string) =
   let exitCode = 0;
   for (const inputPath of inputPaths) {
     try {
-      const { baseName } = splitFileName(basename(inputPath));
+      const { baseName } = parseFileName(basename(inputPath));
       const outputPath = join(outputDirectory, `${baseName}.${formatId}`);
       const outputFileId = getFileId(outputPath);
       if (outputFileId !== null && protectedFileIds.has(outputFileId)) {

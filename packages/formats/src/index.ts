@@ -15,7 +15,7 @@ export { DesignReadError, type DesignReadErrorCode } from './reading/designReadE
 export { MAX_COMMAND_COUNT, MAX_FILE_BYTE_SIZE, MAX_SIDE_MM } from './reading/limits';
 export { readDesign, type DesignReadResult } from './reading/readDesign';
 export { summarizeDesign } from './reading/summarizeDesign';
-export { COLOR_SIDECAR_EXTENSIONS, splitFileName, type FileNameParts } from './registry/fileNames';
+export { COLOR_SIDECAR_EXTENSIONS, parseFileName, type FileNameParts } from './registry/fileNames';
 export type { FormatId } from './registry/formatEntry';
 export { getFormat, listFormats } from './registry/formats';
 export { applyColorSidecar } from './sidecars/applyColorSidecar';

@@ -10,7 +10,7 @@ export { createRenderer, type Renderer } from './createRenderer';
 export { DEFAULT_FABRIC_HEX, FABRIC_PRESETS, type FabricPreset } from './fabrics';
 export { convertPatternToDesign, getRegionRectMm, getSquareSideMm } from './region';
 export { getSourceSizeMm, type RenderSource, type StitchSource } from './renderSource';
-export { Scene } from './scene/scene';
+export type { Scene } from './scene/scene';
 export {
   EMPTY_SCENE_FRAME,
   type SceneFrame,

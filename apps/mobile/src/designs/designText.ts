@@ -1,4 +1,4 @@
-import { splitFileName } from '@tambour/formats';
+import { parseFileName } from '@tambour/formats';
 import { formatQuantity } from '@tambour/pattern';
 
 import type { Tone } from '../theme/colors';
@@ -31,6 +31,6 @@ export function getDisplayBaseName({
   displayName,
   fileName,
 }: Pick<Design, 'displayName' | 'fileName'>): string {
-  const { baseName, extension } = splitFileName(displayName);
-  return extension === splitFileName(fileName).extension ? baseName : displayName;
+  const { baseName, extension } = parseFileName(displayName);
+  return extension === parseFileName(fileName).extension ? baseName : displayName;
 }

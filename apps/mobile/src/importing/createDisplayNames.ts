@@ -1,4 +1,4 @@
-import { splitFileName, type ArchiveFile } from '@tambour/formats';
+import { parseFileName, type ArchiveFile } from '@tambour/formats';
 import { formatSize, type Units } from '@tambour/pattern';
 
 /**
@@ -16,7 +16,7 @@ export function createDisplayNames(
   return files.map(({ entry: { fileName }, size }, index) => {
     const isUniqueInArchive =
       fileNames.indexOf(fileNames[index]) === fileNames.lastIndexOf(fileNames[index]);
-    const { baseName } = splitFileName(fileName);
+    const { baseName } = parseFileName(fileName);
     const insertSuffix = (suffix: string): string =>
       fileName.replace(baseName, () => baseName + suffix);
     const sizeSuffix = ` (${formatSize(size, units)})`;

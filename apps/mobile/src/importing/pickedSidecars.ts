@@ -3,7 +3,7 @@ import {
   getBaseNameKey,
   isColorSidecarName,
   readColorSidecar,
-  splitFileName,
+  parseFileName,
 } from '@tambour/formats';
 import type { PatternThread } from '@tambour/pattern';
 
@@ -22,7 +22,7 @@ export function pairSidecars(files: readonly IncomingFile[]): ImportCandidate[] 
     .filter((file) => isColorSidecarName(file.name))
     .sort((left, right) => compareSidecarNames(left.name, right.name));
   const findSidecarFiles = ({ name }: IncomingFile): IncomingFile[] =>
-    splitFileName(name).extension === 'zip'
+    parseFileName(name).extension === 'zip'
       ? []
       : allSidecarFiles.filter((other) => getBaseNameKey(other.name) === getBaseNameKey(name));
 

@@ -2,7 +2,7 @@ import {
   ArchiveError,
   DesignReadError,
   MAX_ARCHIVE_BYTE_SIZE,
-  splitFileName,
+  parseFileName,
 } from '@tambour/formats';
 
 import type { IncomingFile } from '../types/services';
@@ -13,7 +13,7 @@ export class FileAccessError extends Error {}
 export async function readIncomingFile(file: IncomingFile): Promise<Uint8Array> {
   if (file.byteSize > MAX_ARCHIVE_BYTE_SIZE) {
     const message = `byteSize ${file.byteSize} exceeds ${MAX_ARCHIVE_BYTE_SIZE}.`;
-    throw splitFileName(file.name).extension === 'zip'
+    throw parseFileName(file.name).extension === 'zip'
       ? new ArchiveError('archiveTooLarge', message)
       : new DesignReadError('fileTooLarge', message);
   }

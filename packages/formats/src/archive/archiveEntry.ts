@@ -1,5 +1,5 @@
 import { DesignReadError } from '../reading/designReadError';
-import { splitFileName } from '../registry/fileNames';
+import { parseFileName } from '../registry/fileNames';
 import { listFormats } from '../registry/formats';
 import { isColorSidecarName } from '../sidecars/readColorSidecar';
 import { ArchiveError } from './archiveError';
@@ -31,7 +31,7 @@ export interface EntryFailure {
 }
 
 export function getEntryKind(fileName: string): EntryKind {
-  const { extension } = splitFileName(fileName);
+  const { extension } = parseFileName(fileName);
   if (listFormats().some((format) => format.extensions.includes(extension))) return 'design';
   if (isColorSidecarName(fileName)) return 'sidecar';
   if (extension === 'zip') return 'archive';
@@ -44,7 +44,7 @@ export function getEntryLabel({ directory, fileName }: ArchiveEntry): string {
 
 /** Equal for the formats and the color sidecars of one design. */
 export function getBaseNameKey(fileName: string): string {
-  return splitFileName(fileName).baseName.normalize('NFC').toLowerCase();
+  return parseFileName(fileName).baseName.normalize('NFC').toLowerCase();
 }
 
 /** Rethrows a cancellation and an error that refuses the whole archive. */

@@ -1,6 +1,6 @@
 import type { PatternThread } from '@tambour/pattern';
 
-import { COLOR_SIDECAR_EXTENSIONS, splitFileName } from '../registry/fileNames';
+import { COLOR_SIDECAR_EXTENSIONS, parseFileName } from '../registry/fileNames';
 import { hasOwnColors, type ArchiveFile } from './archiveDesign';
 import { getBaseNameKey, type ArchiveEntry } from './archiveEntry';
 
@@ -12,7 +12,7 @@ export interface ArchiveSidecar {
 /** Orders sidecars by preference. INF is first, because only it names its threads. */
 export function compareSidecarNames(left: string, right: string): number {
   const extensions: readonly string[] = COLOR_SIDECAR_EXTENSIONS;
-  const getRank = (name: string): number => extensions.indexOf(splitFileName(name).extension);
+  const getRank = (name: string): number => extensions.indexOf(parseFileName(name).extension);
   return getRank(left) - getRank(right);
 }
 

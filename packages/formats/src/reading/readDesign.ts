@@ -1,4 +1,4 @@
-import { splitFileName } from '../registry/fileNames';
+import { parseFileName } from '../registry/fileNames';
 import type { FormatEntry, FormatId } from '../registry/formatEntry';
 import { listFormats } from '../registry/formats';
 import { isColorSidecarName } from '../sidecars/readColorSidecar';
@@ -22,7 +22,7 @@ export function readDesign(bytes: Uint8Array, fileName: string): DesignReadResul
       `bytes.length is ${bytes.length}; the limit is ${MAX_FILE_BYTE_SIZE}.`,
     );
   }
-  for (const { id, read } of listCandidateFormats(bytes, splitFileName(fileName).extension)) {
+  for (const { id, read } of listCandidateFormats(bytes, parseFileName(fileName).extension)) {
     const result = parseOrNull(() => read(bytes));
     if (result === null) continue;
     if (result.outcome === 'empty') {

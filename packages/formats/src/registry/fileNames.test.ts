@@ -1,4 +1,4 @@
-import { splitFileName } from './fileNames';
+import { parseFileName } from './fileNames';
 
 test.each([
   ['Rose.PES', 'Rose', 'pes'],
@@ -15,6 +15,6 @@ test.each([
   ['Mrs. Rose', 'Mrs. Rose', ''],
   ['Rose', 'Rose', ''],
   ['.pes', '.pes', ''],
-])('%s splits into "%s" and "%s"', (fileName, baseName, extension) => {
-  expect(splitFileName(fileName)).toEqual({ baseName, extension });
+])('%s is parsed as "%s" and "%s"', (fileName, baseName, extension) => {
+  expect(parseFileName(fileName)).toEqual({ baseName, extension });
 });

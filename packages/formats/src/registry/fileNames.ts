@@ -18,7 +18,7 @@ export interface FileNameParts {
  * `Rose (1).PES.bin` gives `Rose (1)` and `pes`. A sidecar that is named after its design's whole
  * name gets the design's base name: `Rose.dst.edr` gives `Rose` and `edr`.
  */
-export function splitFileName(fileName: string): FileNameParts {
+export function parseFileName(fileName: string): FileNameParts {
   const outerParts = splitAtLastDot(fileName.trim());
   const innerParts = splitAtLastDot(outerParts.baseName);
   if (!isKnownExtension(innerParts.extension)) return outerParts;

@@ -7,7 +7,7 @@ import { cleanLabel, decodeText } from '../reading/headerText';
 import { decodeHex, decodeRgbTable } from '../reading/threadEntries';
 import {
   isColorSidecarExtension,
-  splitFileName,
+  parseFileName,
   type ColorSidecarExtension,
 } from '../registry/fileNames';
 
@@ -26,7 +26,7 @@ const SIDECAR_READERS: Record<
 };
 
 export function isColorSidecarName(fileName: string): boolean {
-  return isColorSidecarExtension(splitFileName(fileName).extension);
+  return isColorSidecarExtension(parseFileName(fileName).extension);
 }
 
 /**
@@ -34,7 +34,7 @@ export function isColorSidecarName(fileName: string): boolean {
  * @throws DesignReadError with code `unsupported` when the file is not a color list.
  */
 export function readColorSidecar(bytes: Uint8Array, fileName: string): PatternThread[] {
-  const { extension } = splitFileName(fileName);
+  const { extension } = parseFileName(fileName);
   const threads =
     isColorSidecarExtension(extension) && bytes.length <= MAX_SIDECAR_BYTE_SIZE
       ? parseOrNull(() => SIDECAR_READERS[extension](bytes))

@@ -1,4 +1,4 @@
-import { splitFileName, type ArchiveDesign } from '@tambour/formats';
+import { parseFileName, type ArchiveDesign } from '@tambour/formats';
 import { formatSize } from '@tambour/pattern';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import Folder from 'lucide-react-native/icons/folder';
@@ -32,7 +32,7 @@ export const ArchiveDesignRow = memo(function ArchiveDesignRow(
   const { design, file, directory, fit, isSelected } = props;
   const styles = useStyles();
   const units = useSettingsStore((state) => state.settings.units);
-  const name = splitFileName(file.entry.fileName).baseName;
+  const name = parseFileName(file.entry.fileName).baseName;
   const sizeText = formatSize(file.size, units);
   const formatLabel = file.formatId.toUpperCase();
   const stateTag = PARSE_STATE_TAGS[getParseState(file)];

@@ -2,7 +2,7 @@ import {
   getFormat,
   hasOwnColors,
   findMachine,
-  splitFileName,
+  parseFileName,
   type ArchiveDesign,
   type ArchiveFile,
   type FormatId,
@@ -31,7 +31,7 @@ export function FormatDialog(props: FormatDialogProps): ReactElement {
   return (
     <Dialog
       title="Choose a format"
-      description={splitFileName(chosenFile.entry.fileName).baseName}
+      description={parseFileName(chosenFile.entry.fileName).baseName}
       onDismiss={onClose}
       actions={[{ label: 'Cancel', variant: 'plain', onPress: onClose }]}
     >

@@ -1,7 +1,7 @@
 import {
   getFormat,
   sanitizeMachineFileName,
-  splitFileName,
+  parseFileName,
   type FileNameParts,
 } from '@tambour/formats';
 
@@ -16,7 +16,7 @@ export function getExportFileName(
   extension: string,
   isDamaged: boolean,
 ): FileNameParts {
-  const typedParts = splitFileName(typedName);
+  const typedParts = parseFileName(typedName);
   const baseName = sanitizeMachineFileName(
     typedParts.extension === extension ? typedParts.baseName : typedName,
   );
@@ -29,7 +29,7 @@ export function getOriginalFileName({
   fileName,
   formatId,
 }: Pick<Design, 'fileName' | 'formatId'>): FileNameParts {
-  const { baseName, extension } = splitFileName(fileName);
+  const { baseName, extension } = parseFileName(fileName);
   const { extensions } = getFormat(formatId);
   return { baseName, extension: extensions.includes(extension) ? extension : extensions[0] };
 }
