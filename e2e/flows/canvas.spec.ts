@@ -1,9 +1,11 @@
 import type { Page } from '@playwright/test';
 import type { Point } from '@tambour/pattern';
 
+import { THREE_COLOR_FILE } from '../../dev/fixtures/canvasFixtures';
 import { openInViewer } from '../support/appActions';
+import { dragFingers, getCanvasCenter, pinchCanvas } from '../support/canvasActions';
+import { measureColorExtent } from '../support/measureColorExtent';
 import { expect, test } from '../support/previewTest';
-import { dragFingers, getCanvasCenter, measureColor, pinchCanvas, PROBE_FILE } from './canvasProbe';
 
 /** The 40 mm design fills the 390 pt screen, less a 24 pt margin on each side. */
 const FIT_POINTS_PER_MM = 342 / 40;
@@ -15,16 +17,16 @@ function getDistance(first: Point, second: Point): number {
 }
 
 async function measureZoomBySquare(page: Page): Promise<number> {
-  return (await measureColor(page, 'blue')).width / SQUARE_WIDTH_MM / FIT_POINTS_PER_MM;
+  return (await measureColorExtent(page, 'blue')).width / SQUARE_WIDTH_MM / FIT_POINTS_PER_MM;
 }
 
 test.beforeEach(async ({ page }) => {
-  await openInViewer(page, PROBE_FILE);
+  await openInViewer(page, THREE_COLOR_FILE);
   await expect.poll(() => measureZoomBySquare(page)).toBeCloseTo(1, 1);
 });
 
 test('the jump toggle shows and hides dashed lines', async ({ page }) => {
-  const countJumpPixels = async () => (await measureColor(page, 'black')).pixelCount;
+  const countJumpPixels = async () => (await measureColorExtent(page, 'black')).pixelCount;
   expect(await countJumpPixels()).toBe(0);
 
   await page.getByRole('switch', { name: 'Jumps' }).click();
@@ -35,11 +37,11 @@ test('the jump toggle shows and hides dashed lines', async ({ page }) => {
 });
 
 test('a pinch keeps the point between the fingers still', async ({ page }) => {
-  const { center } = await measureColor(page, 'blue');
+  const { center } = await measureColorExtent(page, 'blue');
   await pinchCanvas(page, center, 240, 100);
 
   await expect.poll(() => measureZoomBySquare(page)).toBeLessThan(0.7);
-  expect(getDistance((await measureColor(page, 'blue')).center, center)).toBeLessThan(4);
+  expect(getDistance((await measureColorExtent(page, 'blue')).center, center)).toBeLessThan(4);
 });
 
 test('zoom stops at 40×', async ({ page }) => {
@@ -47,7 +49,7 @@ test('zoom stops at 40×', async ({ page }) => {
   for (let count = 0; count < 5; count++) await pinchCanvas(page, center, 40, 400);
 
   const getZoom = async () =>
-    (await measureColor(page, 'green')).width / THREAD_WIDTH_MM / FIT_POINTS_PER_MM;
+    (await measureColorExtent(page, 'green')).width / THREAD_WIDTH_MM / FIT_POINTS_PER_MM;
   await expect.poll(getZoom).toBeGreaterThan(37);
   expect(await getZoom()).toBeLessThan(43);
 });
@@ -68,17 +70,19 @@ test('panning cannot move the design out of sight', async ({ page }) => {
       { x: 380, y },
     ]);
 
-  await expect.poll(async () => (await measureColor(page, 'red')).center.x).toBeCloseTo(350, -1);
+  await expect
+    .poll(async () => (await measureColorExtent(page, 'red')).center.x)
+    .toBeCloseTo(350, -1);
 });
 
 test('a double tap fits the design again', async ({ page }) => {
-  const fitCenter = (await measureColor(page, 'blue')).center;
+  const fitCenter = (await measureColorExtent(page, 'blue')).center;
   const center = await getCanvasCenter(page);
   await pinchCanvas(page, center, 300, 100);
   await expect.poll(() => measureZoomBySquare(page)).toBeLessThan(0.7);
 
   await page.mouse.dblclick(center.x, center.y);
   await expect
-    .poll(async () => getDistance((await measureColor(page, 'blue')).center, fitCenter))
+    .poll(async () => getDistance((await measureColorExtent(page, 'blue')).center, fitCenter))
     .toBeLessThan(1);
 });

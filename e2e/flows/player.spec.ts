@@ -1,8 +1,10 @@
 import type { Page } from '@playwright/test';
 
+import { THREE_COLOR_FILE } from '../../dev/fixtures/canvasFixtures';
 import { openInViewer, pressButton } from '../support/appActions';
+import { getCanvasCenter, pinchCanvas } from '../support/canvasActions';
+import { measureColorExtent } from '../support/measureColorExtent';
 import { expect, test } from '../support/previewTest';
-import { getCanvasCenter, measureColor, pinchCanvas, PROBE_FILE } from './canvasProbe';
 
 /** A complete square is 87 pt high at fit. */
 const MIN_SQUARE_HEIGHT = 80;
@@ -14,11 +16,11 @@ async function scrubTo(page: Page, fraction: number): Promise<void> {
 }
 
 async function measureHeight(page: Page, color: 'red' | 'blue'): Promise<number> {
-  return Math.max((await measureColor(page, color)).height, 0);
+  return Math.max((await measureColorExtent(page, color)).height, 0);
 }
 
 test.beforeEach(async ({ page }) => {
-  await openInViewer(page, PROBE_FILE);
+  await openInViewer(page, THREE_COLOR_FILE);
   await pressButton(page, 'Play');
 });
 
