@@ -1,4 +1,4 @@
-import { useEffect, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { Keyboard } from 'react-native';
 
 import { Button } from '../../components/Button';
@@ -8,7 +8,7 @@ import { ScrollContent } from '../../components/screen/ScrollContent';
 import { SegmentedControl } from '../../components/SegmentedControl';
 import { TextField } from '../../components/TextField';
 import { useHoopStore, useSettings } from '../../contexts/StoreContext';
-import { useGoBack } from '../../navigation/useGoBack';
+import { useGoBackWhen } from '../../navigation/useGoBackWhen';
 import type { PageProps } from '../../types/routes';
 import { DeleteHoopButton } from './DeleteHoopButton';
 import { createHoopDraft, parseDraftSize, type HoopDraft } from './hoopDraft';
@@ -31,12 +31,8 @@ export function CustomHoopPage({ route }: PageProps<'CustomHoop'>): ReactElement
   const [units, setUnits] = useState(useSettings().units);
   const [areErrorsShown, setAreErrorsShown] = useState(false);
 
-  // The page closes one render after it finishes, when the guard no longer blocks it.
   const [isFinished, setIsFinished] = useState(false);
-  const goBack = useGoBack();
-  useEffect(() => {
-    if (isFinished) goBack();
-  }, [isFinished, goBack]);
+  useGoBackWhen(isFinished);
 
   const label = draft.label.trim();
   const isEdited = JSON.stringify(draft) !== JSON.stringify(createHoopDraft(storedHoop));

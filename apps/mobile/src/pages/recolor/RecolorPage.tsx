@@ -1,4 +1,4 @@
-import { useEffect, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Button } from '../../components/Button';
@@ -7,14 +7,13 @@ import { Screen } from '../../components/screen/Screen';
 import { areThreadsEqual, isMachineFunction } from '../../designs/threadEdits';
 import { useOpenDesign } from '../../designs/useOpenDesign';
 import { useSaveThreadsWithUndo } from '../../designs/useSaveThreadsWithUndo';
-import { useGoBack } from '../../navigation/useGoBack';
+import { useGoBackWhen } from '../../navigation/useGoBackWhen';
 import { spacing } from '../../theme/metrics';
 import type { PageProps } from '../../types/routes';
 import { StepEditor } from './StepEditor';
 
 /** Edits the colors of any number of steps, one at a time, and saves them together. */
 export function RecolorPage({ route }: PageProps<'Recolor'>): ReactElement {
-  const goBack = useGoBack();
   const { threads: savedThreads } = useOpenDesign();
   const saveThreadsWithUndo = useSaveThreadsWithUndo();
   const [threads, setThreads] = useState(savedThreads);
@@ -22,10 +21,7 @@ export function RecolorPage({ route }: PageProps<'Recolor'>): ReactElement {
   const [isSaved, setIsSaved] = useState(false);
   const hasUnsavedChanges = !areThreadsEqual(threads, savedThreads);
 
-  // The page closes after the render in which DiscardChangesGuard stops blocking.
-  useEffect(() => {
-    if (isSaved) goBack();
-  }, [isSaved, goBack]);
+  useGoBackWhen(isSaved);
 
   const editableIndexes = threads
     .filter((thread) => !isMachineFunction(thread))
