@@ -20,9 +20,12 @@ export function ArchiveThumbnail({ file, thumbnails }: ArchiveThumbnailProps): R
     const controller = new AbortController();
     const { signal } = controller;
     thumbnails.loadThumbnail(file, signal).then(
-      (loadedUri) => signal.aborted || setUri(loadedUri),
-      (error: unknown) =>
-        signal.aborted || console.warn(`Failed to render ${file.entry.fileName}.`, error),
+      (loadedUri) => {
+        if (!signal.aborted) setUri(loadedUri);
+      },
+      (error: unknown) => {
+        if (!signal.aborted) console.warn(`Failed to render ${file.entry.fileName}.`, error);
+      },
     );
     return () => controller.abort();
   }, [file, thumbnails]);
