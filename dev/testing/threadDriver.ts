@@ -1,21 +1,10 @@
 import { screen } from '@testing-library/react-native';
-import { createThread } from '@tambour/pattern';
 
 import type { FakeServices } from '../fakes/createFakeServices';
 import { enterText, launchApp, openInViewer, pressButton, pressControl } from './appDriver';
-import { createDesignFile, createRectanglePattern, type FixtureFile } from './designFixtures';
+import type { FixtureFile } from './designFixtures';
 
 export const THREAD_SEARCH_LABEL = 'Search code, name or brand';
-
-/** A PES whose first step is an appliqué position line, followed by one red thread. */
-export function createAppliqueFile(): FixtureFile {
-  const pattern = createRectanglePattern({ threadHexes: ['#FF9900', '#FF0000'] });
-  const threads = [
-    createThread('#FF9900', { machineFunction: 'appliquePosition' }),
-    pattern.threads[1],
-  ];
-  return createDesignFile('patch.pes', { ...pattern, threads });
-}
 
 /** Launches the app, imports `file` and presses a button of the Viewer's toolbar. */
 export async function launchOnPage(
@@ -52,4 +41,9 @@ export function listStepLabels(): string[] {
   return screen
     .getAllByLabelText(/^Step \d+, /)
     .map(({ props }) => String(props['aria-label'] ?? props.accessibilityLabel));
+}
+
+/** The thread name of each row in `listStepLabels`. */
+export function listStepTitles(): string[] {
+  return listStepLabels().map((label) => label.split(', ')[1]);
 }

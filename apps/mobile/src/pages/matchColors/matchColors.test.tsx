@@ -12,16 +12,16 @@ import { createDesignFile } from '../../../../../dev/testing/designFixtures';
 import { PREVIEW_ONLY_FILE } from '../../../../../dev/testing/inspectionFixtures';
 import {
   addChart,
-  createAppliqueFile,
   findMatches,
   launchOnPage,
   listStepLabels,
+  listStepTitles,
   pressIsacordThread,
 } from '../../../../../dev/testing/threadDriver';
+import { createAppliqueFile } from '../../../../../dev/testing/threadFixtures';
 
 const ROSE = createDesignFile('rose.pes', { threadHexes: ['#FF0000', '#000000', '#FF0000'] });
 
-const listTitles = () => listStepLabels().map((label) => label.split(', ')[1]);
 const listCandidates = () => screen.getAllByRole('radio', { name: /ΔE/ });
 
 async function launchWithMatches(file = ROSE) {
@@ -47,7 +47,7 @@ describe('candidates', () => {
     const secondTitle = listCandidates()[1].props.accessibilityLabel.split(', ')[0];
     await pressControl('radio', new RegExp(`^${secondTitle},`));
 
-    expect(listTitles()).toEqual([secondTitle, '0020 Black', secondTitle]);
+    expect(listStepTitles()).toEqual([secondTitle, '0020 Black', secondTitle]);
   });
 
   it('names the chart of each when several are chosen', async () => {
@@ -68,7 +68,7 @@ describe('saving', () => {
 
     await pressButton('Match Colors');
 
-    expect(listTitles()).toEqual(['1703 Poppy', '0020 Black', '1703 Poppy']);
+    expect(listStepTitles()).toEqual(['1703 Poppy', '0020 Black', '1703 Poppy']);
   });
 
   it('asks before leaving with unsaved matches', async () => {
@@ -109,7 +109,7 @@ describe('saving', () => {
     expect(screen.getAllByText('Not matched yet')).toHaveLength(3);
 
     await pressButton('Undo');
-    expect(listTitles()).toEqual(['1703 Poppy', '0020 Black', '1703 Poppy']);
+    expect(listStepTitles()).toEqual(['1703 Poppy', '0020 Black', '1703 Poppy']);
   });
 });
 
@@ -129,7 +129,7 @@ describe('charts', () => {
 
     await findMatches('Sulky Rayon');
 
-    expect(listTitles()[0]).toMatch(/^1246/);
+    expect(listStepTitles()[0]).toMatch(/^1246/);
   });
 });
 
@@ -143,7 +143,7 @@ describe('My threads', () => {
 
     await pressButton('Find matches');
 
-    expect(listTitles()).toEqual(Array(3).fill('1704 Candy Apple'));
+    expect(listStepTitles()).toEqual(Array(3).fill('1704 Candy Apple'));
   });
 });
 
@@ -162,7 +162,7 @@ describe('assumed colors', () => {
     await pressButton('Save colors');
     await pressButton('Find matches');
 
-    expect(listTitles()).toEqual(['1703 Poppy']);
+    expect(listStepTitles()).toEqual(['1703 Poppy']);
     expect(screen.queryByText(/are guesses/)).toBeNull();
   });
 });
@@ -170,14 +170,14 @@ describe('assumed colors', () => {
 it('skips machine functions', async () => {
   await launchWithMatches(createAppliqueFile());
 
-  expect(listTitles()).toEqual(['Appliqué position', '1703 Poppy']);
+  expect(listStepTitles()).toEqual(['Appliqué position', '1703 Poppy']);
   expect(screen.queryByRole('button', { name: /^Step 1,/ })).toBeNull();
 });
 
 it('matches a preview-only design', async () => {
   await launchWithMatches(PREVIEW_ONLY_FILE);
 
-  expect(listTitles()[1]).toBe('1703 Poppy');
+  expect(listStepTitles()[1]).toBe('1703 Poppy');
 });
 
 it('mounts only the first rows of 100 threads', async () => {

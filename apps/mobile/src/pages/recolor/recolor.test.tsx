@@ -5,17 +5,16 @@ import { enterText, pressButton, pressControl } from '../../../../../dev/testing
 import { createDesignFile } from '../../../../../dev/testing/designFixtures';
 import { PREVIEW_ONLY_FILE } from '../../../../../dev/testing/inspectionFixtures';
 import {
-  createAppliqueFile,
   launchOnPage,
-  listStepLabels,
+  listStepTitles,
   pressIsacordThread,
   THREAD_SEARCH_LABEL,
 } from '../../../../../dev/testing/threadDriver';
+import { createAppliqueFile } from '../../../../../dev/testing/threadFixtures';
 
 const ROSE = createDesignFile('rose.pes', { threadHexes: ['#FF0000', '#00FF00', '#FF0000'] });
 const LOGO = createDesignFile('logo.dst', { threadHexes: ['#FF0000', '#00FF00', '#0000FF'] });
 
-const listTitles = () => listStepLabels().map((label) => label.split(', ')[1]);
 const listPreviewUris = () =>
   screen
     .getAllByTestId('step-preview-layer', { includeHiddenElements: true })
@@ -43,7 +42,7 @@ describe('scope', () => {
 
     await saveBlueStep();
 
-    expect(listTitles()).toEqual(['#0000FF', '#00FF00', '#FF0000']);
+    expect(listStepTitles()).toEqual(['#0000FF', '#00FF00', '#FF0000']);
   });
 
   it('changes every step of this color on request', async () => {
@@ -53,7 +52,7 @@ describe('scope', () => {
     await pressControl('radio', 'Every step of this color');
     await saveColors();
 
-    expect(listTitles()).toEqual(['0020 Black', '#00FF00', '0020 Black']);
+    expect(listStepTitles()).toEqual(['0020 Black', '#00FF00', '0020 Black']);
   });
 
   it('restores the other steps when narrowed again', async () => {
@@ -64,7 +63,7 @@ describe('scope', () => {
     await pressControl('radio', 'This step only');
     await saveColors();
 
-    expect(listTitles()).toEqual(['0020 Black', '#00FF00', '#FF0000']);
+    expect(listStepTitles()).toEqual(['0020 Black', '#00FF00', '#FF0000']);
   });
 
   it('is not asked for a color that one step has', async () => {
@@ -85,7 +84,7 @@ describe('steps', () => {
     await pressButton('Next step');
     await saveBlueStep();
 
-    expect(listTitles()).toEqual(['#FFFFFF', '1703 Poppy', '#0000FF']);
+    expect(listStepTitles()).toEqual(['#FFFFFF', '1703 Poppy', '#0000FF']);
   });
 
   it('does not go to a machine function', async () => {
@@ -150,7 +149,7 @@ describe('saving', () => {
     await pressButton('Back');
     await pressButton('Discard');
 
-    expect(listTitles()[0]).toBe('#FF0000');
+    expect(listStepTitles()[0]).toBe('#FF0000');
   });
 
   it('keeps the page and its colors when the write fails', async () => {
@@ -171,7 +170,7 @@ describe('saving', () => {
 
     await saveBlueStep();
 
-    expect(listTitles()[1]).toBe('#0000FF');
+    expect(listStepTitles()[1]).toBe('#0000FF');
   });
 });
 
@@ -184,5 +183,5 @@ it('returns one step to its file color', async () => {
   await pressButton('Use file color');
   await saveColors();
 
-  expect(listTitles()).toEqual(['#0000FF', '#00FF00', '#FF0000']);
+  expect(listStepTitles()).toEqual(['#0000FF', '#00FF00', '#FF0000']);
 });
