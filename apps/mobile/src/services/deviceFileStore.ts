@@ -8,7 +8,10 @@ export function createDeviceFileStore(root: Directory): FileStore {
     hasFile: (path) => getFile(path).exists,
     listFileNames: (directoryPath) => {
       const directory = new Directory(root, directoryPath);
-      return directory.exists ? directory.list().map((entry) => entry.name) : [];
+      // `list()` parses two URLs per entry in JavaScript, which takes seconds for a large Library.
+      const fileNames = directory.exists ? (directory.info().files ?? []) : [];
+      // Expo's in-memory file system percent-encodes these names. No listed name contains `%` itself.
+      return fileNames.map(decodeURIComponent);
     },
     readFile: async (path) => getFile(path).bytes(),
     writeFile: async (path, bytes) => {
