@@ -36,7 +36,7 @@ export function DesignInfoPage(): ReactElement {
         {pattern && (
           <AssumedColorsBanner
             threads={threads}
-            description="The file doesn't store them. The color chart that came with the design has the real ones."
+            description="The file doesn't store them. Look for a color list that came with the design."
           />
         )}
       </View>

@@ -22,8 +22,8 @@ export function StatusStrip(): ReactElement {
       <Text variant="caption" color="textMuted" style={styles.stitchCount}>
         {formatStitchCount(design)}
       </Text>
-      {pattern && threads.some(hasAssumedColor) && <Tag tone="neutral" label="Assumed colors" />}
       {hoopFit && <VerdictTag {...hoopFit} />}
+      {pattern && threads.some(hasAssumedColor) && <Tag tone="neutral" label="Assumed colors" />}
     </View>
   );
 }
