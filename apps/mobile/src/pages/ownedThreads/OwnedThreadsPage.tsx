@@ -1,8 +1,10 @@
 import { getThreadKey, listThreadCharts, searchThreads, type ChartThread } from '@tambour/threads';
+import Plus from 'lucide-react-native/icons/plus';
 import Spool from 'lucide-react-native/icons/spool';
 import { useDeferredValue, useMemo, useState, type ReactElement } from 'react';
 
 import { AddAndDoneButtons } from '../../components/AddAndDoneButtons';
+import { Button } from '../../components/Button';
 import { CardSectionList } from '../../components/CardSectionList';
 import { ChartThreadRow } from '../../components/ChartThreadRow';
 import { EmptyState } from '../../components/EmptyState';
@@ -15,6 +17,8 @@ import { useOwnedThreads } from '../../designs/useOwnedThreads';
 import type { PageProps } from '../../types/routes';
 import { formatOwnedCount, listOwnedSections, type ChartSummary } from './listOwnedSections';
 import { useOwnershipActions } from './useOwnershipActions';
+
+const ADD_LABEL = 'Add from a chart';
 
 /** Lists the owned threads, or the search results from every chart. */
 export function OwnedThreadsPage({ navigation }: PageProps<'OwnedThreads'>): ReactElement {
@@ -52,18 +56,16 @@ export function OwnedThreadsPage({ navigation }: PageProps<'OwnedThreads'>): Rea
     );
   }
 
+  const openChartPicker = (): void => navigation.navigate('OwnedChartPicker');
+  const footer =
+    ownedThreads.length === 0 ? (
+      <Button label={ADD_LABEL} icon={Plus} onPress={openChartPicker} />
+    ) : (
+      <AddAndDoneButtons addLabel={ADD_LABEL} onAdd={openChartPicker} />
+    );
+
   return (
-    <Screen
-      title="My threads"
-      footer={
-        query === '' && (
-          <AddAndDoneButtons
-            addLabel="Add from a chart"
-            onAdd={() => navigation.navigate('OwnedChartPicker')}
-          />
-        )
-      }
-    >
+    <Screen title="My threads" footer={query === '' && footer}>
       <CardSectionList
         sections={results ? [{ key: 'results', data: results }] : ownedSections}
         getItemKey={(item) => ('chart' in item ? item.chart.id : getThreadKey(item))}
