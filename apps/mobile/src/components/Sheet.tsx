@@ -13,6 +13,7 @@ import { MAX_BAR_FONT_SCALE } from '../theme/typography';
 import { useWindowLayout } from '../theme/useWindowLayout';
 import { Button } from './Button';
 import { MessageHost } from './messages/MessageHost';
+import { useSetMessageOffset } from './messages/messageOffset';
 import { HEADER_HEIGHT } from './screen/Header';
 import { Text } from './Text';
 
@@ -34,6 +35,7 @@ export function Sheet({ title, isTall, children }: SheetProps): ReactElement {
   const closeSheet = useGoBack();
   const setSheetHeight = useOpenDesignStore((state) => state.setSheetHeight);
   useEffect(() => () => setSheetHeight(0), [setSheetHeight]);
+  useSetMessageOffset(0);
 
   const dragOffset = useSharedValue(0);
   const dragStyle = useAnimatedStyle(() => ({ transform: [{ translateY: dragOffset.get() }] }));

@@ -19,6 +19,8 @@ export type FlashMessageOptions = MessageOptions & Message;
 const messageHosts: FlashMessage[] = [];
 
 export function registerMessageHost(host: FlashMessage): () => void {
+  // The current message would cover the new sheet's controls.
+  hideMessage();
   messageHosts.push(host);
   return () => {
     messageHosts.splice(messageHosts.indexOf(host), 1);

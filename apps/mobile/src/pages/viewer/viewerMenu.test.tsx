@@ -32,6 +32,16 @@ it('saves a rotation with the design', async () => {
   expect(screen.getByTestId('design-card')).toHaveTextContent(/30\.0 × 40\.0 mm/);
 });
 
+it('hides the rotation message when a sheet opens', async () => {
+  await launchInViewer();
+  await selectMenuItem('Turn 90°');
+  expect(screen.getByText('Turned 90° clockwise.')).toBeOnTheScreen();
+
+  await pressButton('Hoop');
+
+  expect(screen.queryByText('Turned 90° clockwise.')).toBeNull();
+});
+
 it('changes the units without leaving the design', async () => {
   await launchInViewer();
 
