@@ -1,28 +1,17 @@
-import type { Page } from '@playwright/test';
 import { convertRgbToHex } from '@tambour/pattern';
-import { createWorksheet, getPageSize, type PaperSize } from '@tambour/worksheet';
+import { createWorksheet } from '@tambour/worksheet';
 
 import { createDesignFile } from '../../dev/testing/designFixtures';
 import { createRows, createWorksheetInput, SQUARE_HOOP } from '../../dev/testing/printoutFixtures';
 import { pressButton } from '../support/appActions';
 import { expect, test } from '../support/previewTest';
-import { readPdf, type PdfPage } from '../support/readPdf';
-import { openWorksheet } from '../support/worksheetActions';
+import type { PdfPage } from '../support/readPdf';
+import { openWorksheet, printHtml } from '../support/worksheetActions';
 
 const PAPERS = [
   { paperSize: 'A4', locale: 'en-GB', sizeText: '40.0 × 30.0 mm', width: 595, height: 842 },
   { paperSize: 'Letter', locale: 'en-US', sizeText: '1.57 × 1.18 in', width: 612, height: 792 },
 ] as const;
-
-/** Prints as expo-print does: at a given paper size, without margins or background graphics. */
-async function printHtml(page: Page, html: string, paperSize: PaperSize): Promise<PdfPage[]> {
-  const { width, height } = getPageSize(paperSize);
-  const printPage = await page.context().newPage();
-  await printPage.setContent(html);
-  const bytes = await printPage.pdf({ width: `${width / 72}in`, height: `${height / 72}in` });
-  await printPage.close();
-  return readPdf(bytes);
-}
 
 function listThreadHexes(threadCount: number): string[] {
   return Array.from({ length: threadCount }, (_, index) => convertRgbToHex([4 * index, 90, 200]));

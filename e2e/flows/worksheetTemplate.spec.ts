@@ -1,8 +1,7 @@
 import type { Page } from '@playwright/test';
-import { readFile } from 'node:fs/promises';
 
 import { createDesignFile, type FixtureFile } from '../../dev/testing/designFixtures';
-import { pressButton } from '../support/appActions';
+import { captureDownload, pressButton } from '../support/appActions';
 import { expect, test } from '../support/previewTest';
 import { RASTER_PIXELS_PER_MM, readPdf, type PdfPage } from '../support/readPdf';
 import { openWorksheet, showTemplate } from '../support/worksheetActions';
@@ -12,11 +11,8 @@ const TOLERANCE_MM = 0.3;
 async function shareTemplate(page: Page, file: FixtureFile): Promise<PdfPage[]> {
   await openWorksheet(page, file);
   await showTemplate(page);
-  const [download] = await Promise.all([
-    page.waitForEvent('download'),
-    pressButton(page, 'Share PDF'),
-  ]);
-  return readPdf(await readFile(await download.path()));
+  const { bytes } = await captureDownload(page, () => pressButton(page, 'Share PDF'));
+  return readPdf(bytes);
 }
 
 /** The distance between the centers of the first and last run of `positions`, which ascend. */

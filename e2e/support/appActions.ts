@@ -36,6 +36,15 @@ export async function pickFiles(page: Page, ...files: FixtureFile[]): Promise<vo
   );
 }
 
+/** Runs an action that shares or saves a file, which the preview does as a download. */
+export async function captureDownload(
+  page: Page,
+  runAction: () => Promise<void>,
+): Promise<FixtureFile> {
+  const [download] = await Promise.all([page.waitForEvent('download'), runAction()]);
+  return { name: download.suggestedFilename(), bytes: readFileSync(await download.path()) };
+}
+
 export async function openInViewer(page: Page, file: FixtureFile): Promise<void> {
   await pickFiles(page, file);
   await expect(page.getByTestId('status-strip')).toBeVisible();
