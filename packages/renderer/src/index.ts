@@ -7,6 +7,7 @@ export {
   type CameraLayout,
 } from './camera';
 export { createRenderer, type Renderer } from './createRenderer';
+export { decodeImage } from './decodeImage';
 export { DEFAULT_FABRIC_HEX, FABRIC_PRESETS, type FabricPreset } from './fabrics';
 export { convertPatternToDesign, getRegionRectMm, getSquareSideMm } from './region';
 export { getSourceSizeMm, type RenderSource, type StitchSource } from './renderSource';

@@ -1,5 +1,6 @@
 import { ClipOp, Skia, type SkCanvas, type SkSurface } from '@shopify/react-native-skia';
 
+import { decodeImage } from './decodeImage';
 import type { Region } from './region';
 import type { RenderSteps } from './renderQueue';
 import type { PictureSource } from './renderSource';
@@ -12,10 +13,7 @@ const MITCHELL_COEFFICIENT = 1 / 3;
 
 /** The design is centered in the picture, and its longer side fills it. */
 function drawPicture(canvas: SkCanvas, source: PictureSource, imageBytes: Uint8Array): void {
-  // The native fromBytes ignores a view's offset, so it gets a buffer of its own.
-  const data = Skia.Data.fromBytes(new Uint8Array(imageBytes));
-  const image = Skia.Image.MakeImageFromEncoded(data);
-  data.dispose();
+  const image = decodeImage(imageBytes);
   if (image === null) throw new Error('imageBytes is not a decodable image.');
 
   const width = source.widthMm + 2 * CROP_MARGIN_MM;

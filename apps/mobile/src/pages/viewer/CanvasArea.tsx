@@ -8,10 +8,10 @@ import { useOpenDesignStore, useSettings } from '../../contexts/StoreContext';
 import { formatStitchCount } from '../../designs/designText';
 import { useHoopFit } from '../../designs/useHoopFit';
 import { useOpenDesign } from '../../designs/useOpenDesign';
-import { hasCurrentThumbnail } from '../../storage/thumbnails';
 import { READABLE_COLUMN, spacing } from '../../theme/metrics';
 import { DesignCanvas } from './canvas/DesignCanvas';
 import type { Playback } from './player/playbackStore';
+import { useStoredThumbnail } from './useStoredThumbnail';
 import { useVerdictHaptic } from './useVerdictHaptic';
 import { ViewerBanners } from './ViewerBanners';
 
@@ -23,7 +23,7 @@ interface CanvasAreaProps {
 
 /** The canvas with the banners above it. The design is fitted to the area that nothing covers. */
 export function CanvasArea({ controlsHeight, playback }: CanvasAreaProps): ReactElement {
-  const { documents, playHapticTap } = useServices();
+  const { playHapticTap } = useServices();
   const { units } = useSettings();
   const { design, threads, renderSource } = useOpenDesign();
   const showJumps = useOpenDesignStore((state) => state.showJumps);
@@ -45,7 +45,7 @@ export function CanvasArea({ controlsHeight, playback }: CanvasAreaProps): React
     () => ({ top: bannerHeight, bottom: coveredHeight }),
     [bannerHeight, coveredHeight],
   );
-  const thumbnailPath = hasCurrentThumbnail(design) ? design.thumbnailPath : null;
+  const thumbnailPng = useStoredThumbnail(design);
   const summary = [
     design.displayName,
     formatSize(design.size, units),
@@ -62,7 +62,7 @@ export function CanvasArea({ controlsHeight, playback }: CanvasAreaProps): React
         showJumps={showJumps}
         markers={markers?.points ?? null}
         insets={insets}
-        placeholderUri={thumbnailPath && documents.getUri(thumbnailPath)}
+        placeholderPng={thumbnailPng}
         playback={playback}
         accessibilityLabel={`Design preview: ${summary.join(', ')}`}
         onFit={playHapticTap}

@@ -23,7 +23,7 @@ export interface RenderProgress {
 
 interface DesignLayersProps extends SceneInput {
   camera: SharedValue<Camera>;
-  placeholderUri: string | null;
+  placeholderPng: Uint8Array | null;
   onProgress(progress: RenderProgress): void;
 }
 
@@ -43,15 +43,15 @@ function StitchLayer({ cachedImage, tailPicture }: StitchLayerFrame): ReactEleme
 
 /** Draws the scene's cached images. The cost does not depend on the design's size. */
 export function DesignLayers(props: DesignLayersProps): ReactElement {
-  const { camera, placeholderUri, onProgress, ...sceneInput } = props;
+  const { camera, placeholderPng, onProgress, ...sceneInput } = props;
   const { status, progress, shadow, overview, viewport, jumps, needlePosition } =
     useSceneFrame(sceneInput);
   useEffect(() => onProgress({ status, progress }), [onProgress, status, progress]);
 
   // A partial overview would cover the thumbnail's outlines with the fills that are sewn first.
-  if (status === 'building' && placeholderUri !== null) {
+  if (status === 'building' && placeholderPng !== null) {
     const sideMm = getSquareSideMm(getSourceSizeMm(sceneInput.source));
-    return <PlaceholderLayer uri={placeholderUri} sideMm={sideMm} />;
+    return <PlaceholderLayer pngBytes={placeholderPng} sideMm={sideMm} />;
   }
 
   const viewportRect = viewport ? getRegionRectMm(viewport.cachedImage.region) : undefined;

@@ -23,7 +23,7 @@ export interface CanvasContent {
   /** Stitch-check rings, in pattern units. */
   markers: readonly Point[] | null;
   /** The stored thumbnail, shown in place until the first sharp image is ready. */
-  placeholderUri: string | null;
+  placeholderPng: Uint8Array | null;
   playback: Playback | null;
 }
 
@@ -66,7 +66,7 @@ export function SceneCanvas(props: SceneCanvasProps): ReactElement {
           jumpHex={props.showJumps ? getJumpHex(fabricHex) : null}
           playback={playback}
           camera={camera}
-          placeholderUri={props.placeholderUri}
+          placeholderPng={props.placeholderPng}
           onProgress={props.onProgress}
         />
         {hoopOutline && <HoopLayer camera={camera} outline={hoopOutline} />}
