@@ -107,7 +107,7 @@ const useStyles = createThemedStyles((colors) => ({
     backgroundColor: colors.background,
   },
   tile: {
-    minWidth: 56,
+    minWidth: '18%',
     flexGrow: 1,
     gap: 2,
     paddingBottom: spacing.sm,
