@@ -34,7 +34,7 @@ export function PendingViewer({ design }: { design: Design }): ReactElement {
           </EmptyState>
         </ScrollContent>
       ) : (
-        <Spinner label="Opening design…" />
+        <Spinner label="Opening the design…" />
       )}
     </Screen>
   );

@@ -34,7 +34,7 @@ function VerdictTag({ hoop, result }: HoopFit): ReactElement {
   return result.verdict === 'exceeds' ? (
     <Tag tone="error" label="Too big" />
   ) : (
-    <Tag tone="warning" label="Fit not confirmed" />
+    <Tag tone="warning" label="Fit can't be confirmed" />
   );
 }
 

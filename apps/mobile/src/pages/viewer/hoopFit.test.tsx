@@ -89,7 +89,7 @@ describe('verdict', () => {
     await openWithHoop(createDamagedFile('cut.dst'), '4 × 4 in');
 
     expect(screen.getByText("Hoop fit can't be confirmed")).toBeOnTheScreen();
-    expect(screen.getByText('Fit not confirmed')).toBeOnTheScreen();
+    expect(screen.getByText("Fit can't be confirmed")).toBeOnTheScreen();
   });
 
   it('says that the outline of the Large Oval is approximate', async () => {

@@ -94,7 +94,7 @@ export function DesignCanvas(props: DesignCanvasProps): ReactElement {
           <Banner
             tone="error"
             title="Couldn't draw this design."
-            description="Your file is unchanged. Close other apps to free memory, then try again."
+            description="Your design is unchanged. Close other apps to free some memory, then try again."
             action={{ label: 'Try again', onPress: () => setAttemptCount(attemptCount + 1) }}
           />
         )}
