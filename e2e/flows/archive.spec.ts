@@ -1,5 +1,5 @@
 import { createZipFile } from '../../dev/fixtures/archiveFixtures';
-import { createDesignFile, createTextFile } from '../../dev/testing/designFixtures';
+import { createDesignFile, createTextFile } from '../../dev/fixtures/designFixtures';
 import { openInViewer, pickFiles, pressButton } from '../support/appActions';
 import { expect, test } from '../support/previewTest';
 

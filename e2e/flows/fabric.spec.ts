@@ -1,6 +1,6 @@
 import type { Locator, Page } from '@playwright/test';
 
-import { createDesignFile } from '../../dev/testing/designFixtures';
+import { createDesignFile } from '../../dev/fixtures/designFixtures';
 import { openInViewer, pressButton } from '../support/appActions';
 import { measureColorFraction } from '../support/measureColorFraction';
 import { expect, test } from '../support/previewTest';

@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 
-import { createDesignFile } from '../../dev/testing/designFixtures';
+import { createDesignFile } from '../../dev/fixtures/designFixtures';
 import { openInViewer, pressButton } from '../support/appActions';
 import { selectHoop } from '../support/hoopActions';
 import { measureColorFraction } from '../support/measureColorFraction';

@@ -1,6 +1,6 @@
 import { getSizeMm } from '@tambour/pattern';
 
-import { createDesignFile } from '../../dev/testing/designFixtures';
+import { createDesignFile } from '../../dev/fixtures/designFixtures';
 import {
   captureDownload,
   openInViewer,

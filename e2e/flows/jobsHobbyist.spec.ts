@@ -1,7 +1,7 @@
 import { getSizeMm } from '@tambour/pattern';
 
 import { createZipFile } from '../../dev/fixtures/archiveFixtures';
-import { createDesignFile, createTextFile } from '../../dev/testing/designFixtures';
+import { createDesignFile, createTextFile } from '../../dev/fixtures/designFixtures';
 import { captureDownload, pickFiles, pressButton, readSampleFile } from '../support/appActions';
 import { selectHoop } from '../support/hoopActions';
 import { expect, test } from '../support/previewTest';

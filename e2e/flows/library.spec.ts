@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 
-import { createDesignFile } from '../../dev/testing/designFixtures';
+import { createDesignFile } from '../../dev/fixtures/designFixtures';
 import { pickFiles, pressButton, waitForThumbnails } from '../support/appActions';
 import { expect, test } from '../support/previewTest';
 

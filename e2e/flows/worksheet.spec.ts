@@ -1,8 +1,8 @@
 import { convertRgbToHex } from '@tambour/pattern';
 import { createWorksheet } from '@tambour/worksheet';
 
-import { createDesignFile } from '../../dev/testing/designFixtures';
-import { createRows, createWorksheetInput, SQUARE_HOOP } from '../../dev/testing/printoutFixtures';
+import { createDesignFile } from '../../dev/fixtures/designFixtures';
+import { createRows, createWorksheetInput, SQUARE_HOOP } from '../../dev/fixtures/printoutFixtures';
 import { pressButton } from '../support/appActions';
 import { expect, test } from '../support/previewTest';
 import type { PdfPage } from '../support/readPdf';

@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 
-import { createDesignFile, type FixtureFile } from '../../dev/testing/designFixtures';
+import { createDesignFile, type FixtureFile } from '../../dev/fixtures/designFixtures';
 import { captureDownload, pressButton } from '../support/appActions';
 import { expect, test } from '../support/previewTest';
 import { RASTER_PIXELS_PER_MM, readPdf, type PdfPage } from '../support/readPdf';

@@ -1,13 +1,13 @@
 import { readDesign } from '@tambour/formats';
 
 import { createZipFile } from '../../dev/fixtures/archiveFixtures';
-import { createEmbFile } from '../../dev/fixtures/previewOnlyFixtures';
 import {
   createDamagedFile,
   createDesignFile,
   createTextFile,
   type FixtureFile,
-} from '../../dev/testing/designFixtures';
+} from '../../dev/fixtures/designFixtures';
+import { createEmbFile } from '../../dev/fixtures/previewOnlyFixtures';
 import { pickFiles, pressButton, readSampleFile } from '../support/appActions';
 import { captureState } from '../support/captureState';
 import { expect, test } from '../support/previewTest';

@@ -1,5 +1,5 @@
-import { createDamagedFile, createDesignFile } from '../../dev/testing/designFixtures';
-import { STITCH_CHECK_FILE, PREVIEW_ONLY_FILE } from '../../dev/testing/inspectionFixtures';
+import { createDamagedFile, createDesignFile } from '../../dev/fixtures/designFixtures';
+import { STITCH_CHECK_FILE, PREVIEW_ONLY_FILE } from '../../dev/fixtures/inspectionFixtures';
 import {
   openInViewer,
   pressButton,

@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 
-import { createDamagedFile, createDesignFile } from '../../dev/testing/designFixtures';
-import { PREVIEW_ONLY_FILE } from '../../dev/testing/inspectionFixtures';
+import { createDamagedFile, createDesignFile } from '../../dev/fixtures/designFixtures';
+import { PREVIEW_ONLY_FILE } from '../../dev/fixtures/inspectionFixtures';
 import { openInViewer, pressButton } from '../support/appActions';
 import { captureState } from '../support/captureState';
 import { expect, test } from '../support/previewTest';

@@ -1,5 +1,5 @@
-import { createDamagedFile } from '../../dev/testing/designFixtures';
-import { OVERSIZE_FILE, WIDE_FILE } from '../../dev/testing/inspectionFixtures';
+import { createDamagedFile } from '../../dev/fixtures/designFixtures';
+import { OVERSIZE_FILE, WIDE_FILE } from '../../dev/fixtures/inspectionFixtures';
 import { openInViewer, pressButton, selectMenuItem } from '../support/appActions';
 import { captureState } from '../support/captureState';
 import { selectHoop } from '../support/hoopActions';

@@ -2,7 +2,7 @@ import {
   createDamagedFile,
   createDesignFile,
   createTextFile,
-} from '../../dev/testing/designFixtures';
+} from '../../dev/fixtures/designFixtures';
 import { pickFiles, pressButton, waitForThumbnails } from '../support/appActions';
 import { captureState } from '../support/captureState';
 import { expect, test } from '../support/previewTest';

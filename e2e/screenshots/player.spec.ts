@@ -1,4 +1,4 @@
-import { createDesignFile } from '../../dev/testing/designFixtures';
+import { createDesignFile } from '../../dev/fixtures/designFixtures';
 import { openInViewer, pressButton, readSampleFile } from '../support/appActions';
 import { captureState } from '../support/captureState';
 import { test } from '../support/previewTest';

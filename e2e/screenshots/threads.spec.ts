@@ -2,7 +2,7 @@ import type { Page } from '@playwright/test';
 import { readDesign } from '@tambour/formats';
 import { convertRgbToHex } from '@tambour/pattern';
 
-import { createDesignFile } from '../../dev/testing/designFixtures';
+import { createDesignFile } from '../../dev/fixtures/designFixtures';
 import { openInViewer, pressButton, readSampleFile } from '../support/appActions';
 import { captureState } from '../support/captureState';
 import { expect, test } from '../support/previewTest';

@@ -1,5 +1,5 @@
+import { createDesignFile } from '../../dev/fixtures/designFixtures';
 import { createEmbFile } from '../../dev/fixtures/previewOnlyFixtures';
-import { createDesignFile } from '../../dev/testing/designFixtures';
 import { readSampleFile } from '../support/appActions';
 import { captureState } from '../support/captureState';
 import { test } from '../support/previewTest';

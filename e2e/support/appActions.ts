@@ -2,7 +2,7 @@ import { expect, type Page } from '@playwright/test';
 import { readFileSync } from 'node:fs';
 import path from 'node:path';
 
-import type { FixtureFile } from '../../dev/testing/designFixtures';
+import type { FixtureFile } from '../../dev/fixtures/designFixtures';
 
 const SAMPLE_DIRECTORY = path.join(__dirname, '../../apps/mobile/assets/samples');
 

@@ -1,7 +1,7 @@
 import { readDesign } from '@tambour/formats';
 import { CommandKind, type Point, type StitchPattern } from '@tambour/pattern';
 
-import type { FixtureFile } from '../../dev/testing/designFixtures';
+import type { FixtureFile } from '../../dev/fixtures/designFixtures';
 
 export function readPattern({ name, bytes }: FixtureFile): StitchPattern {
   const result = readDesign(bytes, name);

@@ -1,7 +1,7 @@
 import { expect, type Page } from '@playwright/test';
 import { getPageSize, type PaperSize } from '@tambour/worksheet';
 
-import type { FixtureFile } from '../../dev/testing/designFixtures';
+import type { FixtureFile } from '../../dev/fixtures/designFixtures';
 import { openInViewer, pressButton } from './appActions';
 import { readPdf, type PdfPage } from './readPdf';
 

@@ -1,12 +1,12 @@
 import { screen } from '@testing-library/react-native';
 
-import { openInViewer, pressButton } from '../../../../dev/testing/appDriver';
-import { createDesignFile } from '../../../../dev/testing/designFixtures';
+import { openInViewer, pressButton } from '../../../../dev/drivers/appDriver';
 import {
   launchExportPage,
   runExportAction,
   selectFormat,
-} from '../../../../dev/testing/exportDriver';
+} from '../../../../dev/drivers/exportDriver';
+import { createDesignFile } from '../../../../dev/fixtures/designFixtures';
 
 const COLORED_PES = createDesignFile('rose.pes', { threadHexes: ['#C2410C', '#3F6212'] });
 

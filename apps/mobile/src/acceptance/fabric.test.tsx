@@ -5,9 +5,9 @@ import {
   pressButton,
   pressControl,
   restartApp,
-} from '../../../../dev/testing/appDriver';
-import { getCanvasFabricHex } from '../../../../dev/testing/canvasDriver';
-import { createDesignFile } from '../../../../dev/testing/designFixtures';
+} from '../../../../dev/drivers/appDriver';
+import { getCanvasFabricHex } from '../../../../dev/drivers/canvasDriver';
+import { createDesignFile } from '../../../../dev/fixtures/designFixtures';
 
 // e2e/flows/fabric.spec.ts checks the pixels of the canvas and the thumbnail.
 it('acceptance 10: choosing Denim changes the background, and the choice survives a restart', async () => {

@@ -1,8 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
-import { launchApp, openInViewer } from '../../../../dev/testing/appDriver';
-import { chooseHoop } from '../../../../dev/testing/hoopDriver';
-import { OVERSIZE_FILE } from '../../../../dev/testing/inspectionFixtures';
+import { launchApp, openInViewer } from '../../../../dev/drivers/appDriver';
+import { chooseHoop } from '../../../../dev/drivers/hoopDriver';
+import { OVERSIZE_FILE } from '../../../../dev/fixtures/inspectionFixtures';
 
 // e2e/flows/hoop.spec.ts checks the color of the outline's pixels.
 it('acceptance 6: a 110 × 110 mm design exceeds a 100 × 100 mm hoop and fits a 130 × 180 mm one', async () => {

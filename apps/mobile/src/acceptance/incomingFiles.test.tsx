@@ -1,6 +1,5 @@
 import { act, screen } from '@testing-library/react-native';
 
-import { createFakeServices } from '../../../../dev/fakes/createFakeServices';
 import {
   convertToIncomingFile,
   flushTimers,
@@ -8,9 +7,10 @@ import {
   listLibraryNames,
   pressButton,
   selectMenuItem,
-} from '../../../../dev/testing/appDriver';
-import { createDesignFile } from '../../../../dev/testing/designFixtures';
-import { launchExportPage } from '../../../../dev/testing/exportDriver';
+} from '../../../../dev/drivers/appDriver';
+import { launchExportPage } from '../../../../dev/drivers/exportDriver';
+import { createFakeServices } from '../../../../dev/fakes/createFakeServices';
+import { createDesignFile } from '../../../../dev/fixtures/designFixtures';
 
 const TULIP = convertToIncomingFile(createDesignFile('tulip.dst', { widthMm: 50 }));
 

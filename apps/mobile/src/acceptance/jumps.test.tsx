@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
-import { launchApp, openInViewer, pressControl } from '../../../../dev/testing/appDriver';
-import { createDesignFile } from '../../../../dev/testing/designFixtures';
+import { launchApp, openInViewer, pressControl } from '../../../../dev/drivers/appDriver';
+import { createDesignFile } from '../../../../dev/fixtures/designFixtures';
 
 // The canvas is a plain View under Jest; the e2e canvas flows assert the lines' pixels.
 it('acceptance 5: turning jumps off keeps the stitch count in the status strip', async () => {

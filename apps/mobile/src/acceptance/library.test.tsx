@@ -9,8 +9,8 @@ import {
   pressButton,
   restartApp,
   swipeRow,
-} from '../../../../dev/testing/appDriver';
-import { createDesignFile, createTextFile } from '../../../../dev/testing/designFixtures';
+} from '../../../../dev/drivers/appDriver';
+import { createDesignFile, createTextFile } from '../../../../dev/fixtures/designFixtures';
 
 const EMPTY_MESSAGE = 'No designs yet — open an embroidery file to begin.';
 

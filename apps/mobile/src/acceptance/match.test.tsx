@@ -6,14 +6,14 @@ import {
   openLibraryRow,
   pressButton,
   restartApp,
-} from '../../../../dev/testing/appDriver';
-import { createDesignFile, createRectanglePattern } from '../../../../dev/testing/designFixtures';
+} from '../../../../dev/drivers/appDriver';
 import {
   findMatches,
   launchOnPage,
   listStepLabels,
   pressIsacordThread,
-} from '../../../../dev/testing/threadDriver';
+} from '../../../../dev/drivers/threadDriver';
+import { createDesignFile, createRectanglePattern } from '../../../../dev/fixtures/designFixtures';
 
 const ROSE = createDesignFile('rose.pes', { threadHexes: ['#FF0000', '#0000FF'] });
 const SAVED_STEPS = [

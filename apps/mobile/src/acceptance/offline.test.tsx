@@ -1,7 +1,5 @@
 import { screen } from '@testing-library/react-native';
 
-import { createFakeServices } from '../../../../dev/fakes/createFakeServices';
-import { createZipFile } from '../../../../dev/fixtures/archiveFixtures';
 import {
   flushTimers,
   launchApp,
@@ -11,17 +9,19 @@ import {
   pressButton,
   pressControl,
   selectMenuItem,
-} from '../../../../dev/testing/appDriver';
-import { getCanvasFabricHex } from '../../../../dev/testing/canvasDriver';
-import { createDesignFile } from '../../../../dev/testing/designFixtures';
+} from '../../../../dev/drivers/appDriver';
+import { getCanvasFabricHex } from '../../../../dev/drivers/canvasDriver';
 import {
   launchExportPage,
   readOutputPattern,
   runExportAction,
   selectFormat,
-} from '../../../../dev/testing/exportDriver';
-import { chooseHoop } from '../../../../dev/testing/hoopDriver';
-import { findMatches, launchOnPage, listStepLabels } from '../../../../dev/testing/threadDriver';
+} from '../../../../dev/drivers/exportDriver';
+import { chooseHoop } from '../../../../dev/drivers/hoopDriver';
+import { findMatches, launchOnPage, listStepLabels } from '../../../../dev/drivers/threadDriver';
+import { createFakeServices } from '../../../../dev/fakes/createFakeServices';
+import { createZipFile } from '../../../../dev/fixtures/archiveFixtures';
+import { createDesignFile } from '../../../../dev/fixtures/designFixtures';
 
 const ROSE = createDesignFile('rose.pes');
 const NETWORK_API_NAMES = ['fetch', 'XMLHttpRequest', 'WebSocket'];

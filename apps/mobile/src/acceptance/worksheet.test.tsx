@@ -5,9 +5,9 @@ import {
   launchApp,
   openInViewer,
   pressButton,
-} from '../../../../dev/testing/appDriver';
-import { createDesignFile } from '../../../../dev/testing/designFixtures';
-import { extractBodyText, extractRowTexts } from '../../../../dev/testing/printoutFixtures';
+} from '../../../../dev/drivers/appDriver';
+import { createDesignFile } from '../../../../dev/fixtures/designFixtures';
+import { extractBodyText, extractRowTexts } from '../../../../dev/fixtures/printoutFixtures';
 
 it('acceptance 9: the PDF has the picture, dimensions, stitch count and one row per thread', async () => {
   const services = await launchApp();

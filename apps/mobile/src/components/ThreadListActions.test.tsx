@@ -5,14 +5,14 @@ import {
   flushTimers,
   pressButton,
   pressControl,
-} from '../../../../dev/testing/appDriver';
-import { createDesignFile } from '../../../../dev/testing/designFixtures';
+} from '../../../../dev/drivers/appDriver';
 import {
   findMatches,
   launchOnPage,
   listStepLabels,
   pressIsacordThread,
-} from '../../../../dev/testing/threadDriver';
+} from '../../../../dev/drivers/threadDriver';
+import { createDesignFile } from '../../../../dev/fixtures/designFixtures';
 
 const ROSE = createDesignFile('rose.pes', { threadHexes: ['#FF0000', '#000000', '#FF0000'] });
 

@@ -1,4 +1,4 @@
-import { createDesignThreads, getChartThread } from '../../../../dev/testing/threadFixtures';
+import { createDesignThreads, getChartThread } from '../../../../dev/fixtures/threadFixtures';
 import { clearOverrides, listSameColorIndexes, setOverride } from './threadEdits';
 
 const BLUE = { hex: '#0000FF', chartThread: null };

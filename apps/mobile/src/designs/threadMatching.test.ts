@@ -1,4 +1,4 @@
-import { createDesignThreads, getChartThread } from '../../../../dev/testing/threadFixtures';
+import { createDesignThreads, getChartThread } from '../../../../dev/fixtures/threadFixtures';
 import { applyDraftMatches, matchThreads, setMatch } from './threadMatching';
 
 const POPPY = getChartThread('Isacord|Polyester|1703');

@@ -1,7 +1,5 @@
 import { act, screen } from '@testing-library/react-native';
 
-import type { FakeServices } from '../../../../dev/fakes/createFakeServices';
-import { createZipFile, patchZipFile } from '../../../../dev/fixtures/archiveFixtures';
 import {
   addToLibrary,
   convertToIncomingFile,
@@ -10,8 +8,10 @@ import {
   listLibraryNames,
   pickFiles,
   pressButton,
-} from '../../../../dev/testing/appDriver';
-import { createDesignFile, createTextFile } from '../../../../dev/testing/designFixtures';
+} from '../../../../dev/drivers/appDriver';
+import type { FakeServices } from '../../../../dev/fakes/createFakeServices';
+import { createZipFile, patchZipFile } from '../../../../dev/fixtures/archiveFixtures';
+import { createDesignFile, createTextFile } from '../../../../dev/fixtures/designFixtures';
 
 const MEGABYTE = 1024 * 1024;
 const ROSE = createDesignFile('rose.pes');

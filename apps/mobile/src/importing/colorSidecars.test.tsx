@@ -1,6 +1,5 @@
 import { screen } from '@testing-library/react-native';
 
-import { createColorListFile, createZipFile } from '../../../../dev/fixtures/archiveFixtures';
 import {
   addToLibrary,
   launchApp,
@@ -9,8 +8,9 @@ import {
   pickFiles,
   pressButton,
   restartApp,
-} from '../../../../dev/testing/appDriver';
-import { createDesignFile, createTextFile } from '../../../../dev/testing/designFixtures';
+} from '../../../../dev/drivers/appDriver';
+import { createColorListFile, createZipFile } from '../../../../dev/fixtures/archiveFixtures';
+import { createDesignFile, createTextFile } from '../../../../dev/fixtures/designFixtures';
 import { listDesigns } from '../storage/designRepository';
 import { getStitchCachePath } from '../storage/storagePaths';
 

@@ -1,8 +1,5 @@
 import { screen } from '@testing-library/react-native';
 
-import { createZipFile } from '../../../../dev/fixtures/archiveFixtures';
-import { buildEmb } from '../../../../dev/fixtures/formats/buildEmb';
-import { createEmbFile } from '../../../../dev/fixtures/previewOnlyFixtures';
 import {
   addToLibrary,
   launchApp,
@@ -11,9 +8,12 @@ import {
   pickFiles,
   pressButton,
   restartApp,
-} from '../../../../dev/testing/appDriver';
-import { createDesignFile } from '../../../../dev/testing/designFixtures';
-import { chooseHoop } from '../../../../dev/testing/hoopDriver';
+} from '../../../../dev/drivers/appDriver';
+import { chooseHoop } from '../../../../dev/drivers/hoopDriver';
+import { createZipFile } from '../../../../dev/fixtures/archiveFixtures';
+import { createDesignFile } from '../../../../dev/fixtures/designFixtures';
+import { buildEmb } from '../../../../dev/fixtures/formats/buildEmb';
+import { createEmbFile } from '../../../../dev/fixtures/previewOnlyFixtures';
 
 const BADGE = createEmbFile('badge.EMB');
 const EXPLANATION =

@@ -1,10 +1,10 @@
-import { createDesignFile } from '../../../../dev/testing/designFixtures';
 import {
   getDesigns,
   importFiles,
   listStoredPaths,
   startHeadlessApp,
-} from '../../../../dev/testing/storeDriver';
+} from '../../../../dev/drivers/storeDriver';
+import { createDesignFile } from '../../../../dev/fixtures/designFixtures';
 
 const ROSE = createDesignFile('rose.pes');
 const TULIP = createDesignFile('tulip.pes', { widthMm: 60 });

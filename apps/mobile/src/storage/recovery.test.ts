@@ -1,11 +1,11 @@
-import { createDesignFile } from '../../../../dev/testing/designFixtures';
 import {
   getDesigns,
   importFiles,
   listStoredPaths,
   restartHeadlessApp,
   startHeadlessApp,
-} from '../../../../dev/testing/storeDriver';
+} from '../../../../dev/drivers/storeDriver';
+import { createDesignFile } from '../../../../dev/fixtures/designFixtures';
 import { getSourcePath, getStitchCachePath } from './storagePaths';
 import { listThreads, replaceThreads } from './threadRepository';
 

@@ -3,7 +3,7 @@ import { findThreadByKey, listThreadCharts } from '@tambour/threads';
 import { readdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 
-import { getDesigns, readStoredState, startHeadlessApp } from '../../../../dev/testing/storeDriver';
+import { getDesigns, readStoredState, startHeadlessApp } from '../../../../dev/drivers/storeDriver';
 import { MIGRATIONS } from './migrations';
 
 // Each directory holds what a released version stored, with every kind of saved value. Never edit

@@ -1,15 +1,15 @@
 import { waitFor } from '@testing-library/react-native';
 
-import { createZipFile } from '../../../../dev/fixtures/archiveFixtures';
-import { injectWriteFault } from '../../../../dev/fakes/injectWriteFault';
-import { createDesignFile, createTextFile } from '../../../../dev/testing/designFixtures';
 import {
   getDesigns,
   importFiles,
   readStoredState,
   restartHeadlessApp,
   startHeadlessApp,
-} from '../../../../dev/testing/storeDriver';
+} from '../../../../dev/drivers/storeDriver';
+import { createZipFile } from '../../../../dev/fixtures/archiveFixtures';
+import { injectWriteFault } from '../../../../dev/fakes/injectWriteFault';
+import { createDesignFile, createTextFile } from '../../../../dev/fixtures/designFixtures';
 import { listThreads } from './threadRepository';
 
 const ROSE = createDesignFile('rose.dst', { threadHexes: ['#FF0000', '#00FF00'] });

@@ -1,5 +1,5 @@
 import { createZipFile } from '../../../../dev/fixtures/archiveFixtures';
-import { createDesignFile } from '../../../../dev/testing/designFixtures';
+import { createDesignFile } from '../../../../dev/fixtures/designFixtures';
 import type { ImportRequest } from '../storage/importDesign';
 import type { Settings } from '../types/settings';
 import { createArchiveSession } from './archiveSession';

@@ -7,8 +7,8 @@ import {
   openInViewer,
   pressButton,
   selectMenuItem,
-} from '../../../../dev/testing/appDriver';
-import { createDamagedFile, createDesignFile } from '../../../../dev/testing/designFixtures';
+} from '../../../../dev/drivers/appDriver';
+import { createDamagedFile, createDesignFile } from '../../../../dev/fixtures/designFixtures';
 
 const getStyle = (element) => StyleSheet.flatten(element.props?.style) ?? {};
 

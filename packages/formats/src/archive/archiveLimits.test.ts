@@ -1,6 +1,6 @@
 import { listFailureCodes, scanFiles, scanZip } from '../../../../dev/drivers/archiveDriver';
 import { createZipFile, patchZipFile } from '../../../../dev/fixtures/archiveFixtures';
-import { createDesignFile, createTextFile } from '../../../../dev/testing/designFixtures';
+import { createDesignFile, createTextFile } from '../../../../dev/fixtures/designFixtures';
 import { MAX_FILE_BYTE_SIZE } from '../reading/limits';
 import { MAX_ARCHIVE_BYTE_SIZE, MAX_ENTRY_COUNT } from './archiveLimits';
 

@@ -8,7 +8,7 @@ import {
   createDesignFile,
   createTextFile,
   type FixtureFile,
-} from '../../../../dev/testing/designFixtures';
+} from '../../../../dev/fixtures/designFixtures';
 import { getEntryLabel } from './archiveEntry';
 
 const [GREEN, BLUE] = ['#008000', '#000080'];

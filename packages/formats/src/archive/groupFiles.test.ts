@@ -1,5 +1,5 @@
 import { listDesignLabels, scanFiles } from '../../../../dev/drivers/archiveDriver';
-import { createDesignFile } from '../../../../dev/testing/designFixtures';
+import { createDesignFile } from '../../../../dev/fixtures/designFixtures';
 
 it('groups the formats of one design across directories and letter case', async () => {
   const contents = await scanFiles(createDesignFile('DST/ROSE.DST'), createDesignFile('rose.pes'));

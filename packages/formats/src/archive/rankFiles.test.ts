@@ -1,7 +1,7 @@
 import { listDesignLabels, scanFiles } from '../../../../dev/drivers/archiveDriver';
 import { createColorListFile } from '../../../../dev/fixtures/archiveFixtures';
+import { createDesignFile, createRectanglePattern } from '../../../../dev/fixtures/designFixtures';
 import { buildEmb } from '../../../../dev/fixtures/formats/buildEmb';
-import { createDesignFile, createRectanglePattern } from '../../../../dev/testing/designFixtures';
 import { listMachines } from '../writing/machines';
 import { writeDesign } from '../writing/writeDesign';
 import { choosePreferredFile } from './rankFiles';

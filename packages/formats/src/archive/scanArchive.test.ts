@@ -7,8 +7,8 @@ import {
   scanZip,
 } from '../../../../dev/drivers/archiveDriver';
 import { createZipFile, patchZipFile } from '../../../../dev/fixtures/archiveFixtures';
+import { createDesignFile, createTextFile } from '../../../../dev/fixtures/designFixtures';
 import { joinBytes } from '../../../../dev/fixtures/formats/buildBytes';
-import { createDesignFile, createTextFile } from '../../../../dev/testing/designFixtures';
 import { readArchiveEntry, scanArchive } from './scanArchive';
 
 const ROSE = createDesignFile('rose.pes');

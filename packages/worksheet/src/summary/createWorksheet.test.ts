@@ -4,7 +4,7 @@ import {
   extractBodyText,
   extractRowTexts,
   SQUARE_HOOP,
-} from '../../../../dev/testing/printoutFixtures';
+} from '../../../../dev/fixtures/printoutFixtures';
 import { createWorksheet } from './createWorksheet';
 
 const createHtml = (overrides = {}) => createWorksheet(createWorksheetInput(overrides)).html;

@@ -1,7 +1,7 @@
 import fontkit from '@pdf-lib/fontkit';
 import { decodePDFRawStream, PDFDict, PDFDocument, PDFName, PDFRawStream } from 'pdf-lib';
 
-import { createPrintout } from '../../../../dev/testing/printoutFixtures';
+import { createPrintout } from '../../../../dev/fixtures/printoutFixtures';
 import { createTemplate } from './createTemplate';
 
 const FOUR_PAGE_SIZE = { widthMm: 300, heightMm: 300 };

@@ -1,4 +1,4 @@
-import { createPrintout, SQUARE_HOOP } from '../../../../dev/testing/printoutFixtures';
+import { createPrintout, SQUARE_HOOP } from '../../../../dev/fixtures/printoutFixtures';
 import { POINTS_PER_MM } from '../paper';
 import { layOutTemplate } from './layOutTemplate';
 import { OVERLAP_POINTS } from './tileGrid';

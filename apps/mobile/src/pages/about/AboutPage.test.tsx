@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 
-import { launchApp, pressButton, selectMenuItem } from '../../../../../dev/testing/appDriver';
+import { launchApp, pressButton, selectMenuItem } from '../../../../../dev/drivers/appDriver';
 
 beforeEach(async () => {
   await launchApp();

@@ -1,7 +1,5 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
-import { createFakeServices } from '../../../../../dev/fakes/createFakeServices';
-import { createZipFile } from '../../../../../dev/fixtures/archiveFixtures';
 import {
   flushTimers,
   launchApp,
@@ -9,15 +7,17 @@ import {
   pickFiles,
   pressButton,
   pressControl,
-} from '../../../../../dev/testing/appDriver';
+} from '../../../../../dev/drivers/appDriver';
+import { getHoopRowName } from '../../../../../dev/drivers/hoopDriver';
+import { startHeadlessApp } from '../../../../../dev/drivers/storeDriver';
+import { createFakeServices } from '../../../../../dev/fakes/createFakeServices';
+import { createZipFile } from '../../../../../dev/fixtures/archiveFixtures';
 import {
   createDamagedFile,
   createDesignFile,
   createTextFile,
   type FixtureFile,
-} from '../../../../../dev/testing/designFixtures';
-import { getHoopRowName } from '../../../../../dev/testing/hoopDriver';
-import { startHeadlessApp } from '../../../../../dev/testing/storeDriver';
+} from '../../../../../dev/fixtures/designFixtures';
 import type { Settings } from '../../types/settings';
 
 const FLOWERS = ['dst', 'jef', 'pes'].flatMap((extension) => [

@@ -1,8 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
-import { enterText, pressButton } from '../../../../../dev/testing/appDriver';
-import { createDesignFile } from '../../../../../dev/testing/designFixtures';
-import { launchOnPage } from '../../../../../dev/testing/threadDriver';
+import { enterText, pressButton } from '../../../../../dev/drivers/appDriver';
+import { launchOnPage } from '../../../../../dev/drivers/threadDriver';
+import { createDesignFile } from '../../../../../dev/fixtures/designFixtures';
 
 const listChartLabels = () =>
   screen.getAllByRole('checkbox').map((row) => row.props.accessibilityLabel);

@@ -8,15 +8,15 @@ import {
   pressButton,
   pressControl,
   restartApp,
-} from '../../../../../dev/testing/appDriver';
+} from '../../../../../dev/drivers/appDriver';
 import {
   chooseHoop,
   enterCustomHoop,
   getHoopRowName,
   openOwnedHoops,
   returnToLibrary,
-} from '../../../../../dev/testing/hoopDriver';
-import { OVERSIZE_FILE } from '../../../../../dev/testing/inspectionFixtures';
+} from '../../../../../dev/drivers/hoopDriver';
+import { OVERSIZE_FILE } from '../../../../../dev/fixtures/inspectionFixtures';
 
 const ROW_NAME = getHoopRowName('Magnetic');
 

@@ -1,10 +1,10 @@
 import { createPatternFromCommands, createThread } from '@tambour/pattern';
 import { screen } from '@testing-library/react-native';
 
-import { launchApp, openInViewer, pressButton } from '../../../../../dev/testing/appDriver';
-import { createDamagedFile, createDesignFile } from '../../../../../dev/testing/designFixtures';
-import { PREVIEW_ONLY_FILE } from '../../../../../dev/testing/inspectionFixtures';
+import { launchApp, openInViewer, pressButton } from '../../../../../dev/drivers/appDriver';
 import { createFakeServices } from '../../../../../dev/fakes/createFakeServices';
+import { createDamagedFile, createDesignFile } from '../../../../../dev/fixtures/designFixtures';
+import { PREVIEW_ONLY_FILE } from '../../../../../dev/fixtures/inspectionFixtures';
 
 async function openInfo(file, services = createFakeServices()) {
   await openInViewer(await launchApp(services), file);

@@ -1,11 +1,11 @@
 import { screen } from '@testing-library/react-native';
 
-import { launchApp, openInViewer, pressButton } from '../../../../../dev/testing/appDriver';
-import { createDesignFile } from '../../../../../dev/testing/designFixtures';
+import { launchApp, openInViewer, pressButton } from '../../../../../dev/drivers/appDriver';
+import { createDesignFile } from '../../../../../dev/fixtures/designFixtures';
 import {
   createSingleThreadFile,
   STITCH_CHECK_FILE,
-} from '../../../../../dev/testing/inspectionFixtures';
+} from '../../../../../dev/fixtures/inspectionFixtures';
 
 async function startCheck(file) {
   await openInViewer(await launchApp(), file);

@@ -8,15 +8,15 @@ import {
   pressControl,
   restartApp,
   selectMenuItem,
-} from '../../../../../dev/testing/appDriver';
-import { createDamagedFile, createDesignFile } from '../../../../../dev/testing/designFixtures';
+} from '../../../../../dev/drivers/appDriver';
 import {
   launchExportPage,
   readOutputPattern,
   runExportAction,
   selectFormat,
-} from '../../../../../dev/testing/exportDriver';
-import { PREVIEW_ONLY_FILE } from '../../../../../dev/testing/inspectionFixtures';
+} from '../../../../../dev/drivers/exportDriver';
+import { createDamagedFile, createDesignFile } from '../../../../../dev/fixtures/designFixtures';
+import { PREVIEW_ONLY_FILE } from '../../../../../dev/fixtures/inspectionFixtures';
 
 const ROSE = createDesignFile('rose.vp3');
 

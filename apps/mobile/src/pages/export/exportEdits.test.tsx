@@ -8,17 +8,17 @@ import {
   pressButton,
   pressControl,
   selectMenuItem,
-} from '../../../../../dev/testing/appDriver';
-import { createDesignFile } from '../../../../../dev/testing/designFixtures';
+} from '../../../../../dev/drivers/appDriver';
 import {
   openExportPage,
   readOutputPattern,
   runExportAction,
   selectFormat,
-} from '../../../../../dev/testing/exportDriver';
-import { chooseHoop } from '../../../../../dev/testing/hoopDriver';
-import { OVERSIZE_FILE } from '../../../../../dev/testing/inspectionFixtures';
-import { findMatches, launchOnPage } from '../../../../../dev/testing/threadDriver';
+} from '../../../../../dev/drivers/exportDriver';
+import { chooseHoop } from '../../../../../dev/drivers/hoopDriver';
+import { findMatches, launchOnPage } from '../../../../../dev/drivers/threadDriver';
+import { createDesignFile } from '../../../../../dev/fixtures/designFixtures';
+import { OVERSIZE_FILE } from '../../../../../dev/fixtures/inspectionFixtures';
 
 const ROSE = createDesignFile('rose.vp3');
 

@@ -1,11 +1,11 @@
 import { listMachines, writeDesign } from '@tambour/formats';
 import { createThread } from '@tambour/pattern';
 
+import { readOutputPattern } from '../../../../../dev/drivers/exportDriver';
 import {
   createDesignFile,
   createRectanglePattern,
-} from '../../../../../dev/testing/designFixtures';
-import { readOutputPattern } from '../../../../../dev/testing/exportDriver';
+} from '../../../../../dev/fixtures/designFixtures';
 import { parseSource } from '../../storage/parseSource';
 import {
   createExportBytes,

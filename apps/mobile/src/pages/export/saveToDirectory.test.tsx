@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
-import { createDesignFile } from '../../../../../dev/testing/designFixtures';
-import { launchExportPage, runExportAction } from '../../../../../dev/testing/exportDriver';
+import { launchExportPage, runExportAction } from '../../../../../dev/drivers/exportDriver';
+import { createDesignFile } from '../../../../../dev/fixtures/designFixtures';
 
 const SAVE_LABEL = 'Save to folder or USB drive';
 const ROSE = createDesignFile('rose.dst');

@@ -6,9 +6,9 @@ import {
   openInViewer,
   pressButton,
   pressControl,
-} from '../../../../../dev/testing/appDriver';
-import { getCanvasFabricHex } from '../../../../../dev/testing/canvasDriver';
-import { createDesignFile } from '../../../../../dev/testing/designFixtures';
+} from '../../../../../dev/drivers/appDriver';
+import { getCanvasFabricHex } from '../../../../../dev/drivers/canvasDriver';
+import { createDesignFile } from '../../../../../dev/fixtures/designFixtures';
 
 const INVALID_MESSAGE = /^Enter 3 or 6 characters/;
 

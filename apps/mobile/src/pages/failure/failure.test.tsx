@@ -1,9 +1,9 @@
 import { screen } from '@testing-library/react-native';
 
+import { launchApp, listLibraryNames, pressButton } from '../../../../../dev/drivers/appDriver';
+import { importFiles, startHeadlessApp } from '../../../../../dev/drivers/storeDriver';
 import { createFakeServices } from '../../../../../dev/fakes/createFakeServices';
-import { launchApp, listLibraryNames, pressButton } from '../../../../../dev/testing/appDriver';
-import { createDesignFile } from '../../../../../dev/testing/designFixtures';
-import { importFiles, startHeadlessApp } from '../../../../../dev/testing/storeDriver';
+import { createDesignFile } from '../../../../../dev/fixtures/designFixtures';
 
 async function createStoredLibrary(sql = '') {
   const app = await startHeadlessApp();

@@ -6,10 +6,10 @@ import {
   openInViewer,
   pressButton,
   pressControl,
-} from '../../../../../dev/testing/appDriver';
-import { createDamagedFile } from '../../../../../dev/testing/designFixtures';
-import { chooseHoop, getHoopRowName, markHoopsOwned } from '../../../../../dev/testing/hoopDriver';
-import { OVERSIZE_FILE, WIDE_FILE } from '../../../../../dev/testing/inspectionFixtures';
+} from '../../../../../dev/drivers/appDriver';
+import { chooseHoop, getHoopRowName, markHoopsOwned } from '../../../../../dev/drivers/hoopDriver';
+import { createDamagedFile } from '../../../../../dev/fixtures/designFixtures';
+import { OVERSIZE_FILE, WIDE_FILE } from '../../../../../dev/fixtures/inspectionFixtures';
 
 const getHoopRow = (hoopLabel) => screen.getByRole('radio', { name: getHoopRowName(hoopLabel) });
 

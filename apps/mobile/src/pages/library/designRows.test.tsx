@@ -8,8 +8,8 @@ import {
   pressButton,
   restartApp,
   swipeRow,
-} from '../../../../../dev/testing/appDriver';
-import { createDesignFile } from '../../../../../dev/testing/designFixtures';
+} from '../../../../../dev/drivers/appDriver';
+import { createDesignFile } from '../../../../../dev/fixtures/designFixtures';
 
 const getRow = (name) => screen.getByRole('button', { name: new RegExp(`^${name}`) });
 

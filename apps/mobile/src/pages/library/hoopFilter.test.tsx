@@ -8,10 +8,10 @@ import {
   pressButton,
   pressControl,
   selectMenuItem,
-} from '../../../../../dev/testing/appDriver';
-import { createDamagedFile, createDesignFile } from '../../../../../dev/testing/designFixtures';
-import { markHoopsOwned } from '../../../../../dev/testing/hoopDriver';
-import { OVERSIZE_FILE, WIDE_FILE } from '../../../../../dev/testing/inspectionFixtures';
+} from '../../../../../dev/drivers/appDriver';
+import { markHoopsOwned } from '../../../../../dev/drivers/hoopDriver';
+import { createDamagedFile, createDesignFile } from '../../../../../dev/fixtures/designFixtures';
+import { OVERSIZE_FILE, WIDE_FILE } from '../../../../../dev/fixtures/inspectionFixtures';
 
 const SMALL_FILE = createDesignFile('rose.pes');
 

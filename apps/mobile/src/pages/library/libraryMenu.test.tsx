@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { flushTimers, launchApp, selectMenuItem } from '../../../../../dev/testing/appDriver';
+import { flushTimers, launchApp, selectMenuItem } from '../../../../../dev/drivers/appDriver';
 import { createFakeServices } from '../../../../../dev/fakes/createFakeServices';
 
 const RATE_URL = 'https://store.example/tambour';

@@ -10,12 +10,12 @@ import {
   pickFiles,
   pressButton,
   restartApp,
-} from '../../../../../dev/testing/appDriver';
+} from '../../../../../dev/drivers/appDriver';
 import {
   createDamagedFile,
   createDesignFile,
   createTextFile,
-} from '../../../../../dev/testing/designFixtures';
+} from '../../../../../dev/fixtures/designFixtures';
 
 const ROSE = createDesignFile('rose.pes');
 const TULIP = createDesignFile('tulip.jef', { widthMm: 60 });

@@ -1,14 +1,14 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
-import { createFakeServices } from '../../../../../dev/fakes/createFakeServices';
 import {
   addToLibrary,
   launchApp,
   openLibraryRow,
   pressButton,
   pressControl,
-} from '../../../../../dev/testing/appDriver';
-import { createDesignFile } from '../../../../../dev/testing/designFixtures';
+} from '../../../../../dev/drivers/appDriver';
+import { createFakeServices } from '../../../../../dev/fakes/createFakeServices';
+import { createDesignFile } from '../../../../../dev/fixtures/designFixtures';
 
 const PNG_SIGNATURE = [0x89, 0x50, 0x4e, 0x47];
 

@@ -6,7 +6,7 @@ import {
   pressControl,
   restartApp,
   selectMenuItem,
-} from '../../../../../dev/testing/appDriver';
+} from '../../../../../dev/drivers/appDriver';
 
 async function openMachinePage() {
   await selectMenuItem('Settings');

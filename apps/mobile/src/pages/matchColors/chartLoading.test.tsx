@@ -1,9 +1,9 @@
 import { listThreadCharts } from '@tambour/threads';
 
+import { launchApp, openInViewer, pressButton } from '../../../../../dev/drivers/appDriver';
+import { addChart } from '../../../../../dev/drivers/threadDriver';
 import { createFakeServices } from '../../../../../dev/fakes/createFakeServices';
-import { launchApp, openInViewer, pressButton } from '../../../../../dev/testing/appDriver';
-import { createDesignFile } from '../../../../../dev/testing/designFixtures';
-import { addChart } from '../../../../../dev/testing/threadDriver';
+import { createDesignFile } from '../../../../../dev/fixtures/designFixtures';
 import { CHART_LOADERS } from '../../../../../packages/threads/src/chartLoaders';
 import { openStorage } from '../../storage/openStorage';
 import { writeThreadOwnership } from '../../storage/ownedThreadRepository';

@@ -1,15 +1,12 @@
 import { screen } from '@testing-library/react-native';
 
-import { injectWriteFault } from '../../../../../dev/fakes/injectWriteFault';
 import {
   enterText,
   openLibraryRow,
   pressButton,
   pressControl,
   restartApp,
-} from '../../../../../dev/testing/appDriver';
-import { createDesignFile } from '../../../../../dev/testing/designFixtures';
-import { PREVIEW_ONLY_FILE } from '../../../../../dev/testing/inspectionFixtures';
+} from '../../../../../dev/drivers/appDriver';
 import {
   addChart,
   findMatches,
@@ -17,8 +14,11 @@ import {
   listStepLabels,
   listStepTitles,
   pressIsacordThread,
-} from '../../../../../dev/testing/threadDriver';
-import { createAppliqueFile } from '../../../../../dev/testing/threadFixtures';
+} from '../../../../../dev/drivers/threadDriver';
+import { injectWriteFault } from '../../../../../dev/fakes/injectWriteFault';
+import { createDesignFile } from '../../../../../dev/fixtures/designFixtures';
+import { PREVIEW_ONLY_FILE } from '../../../../../dev/fixtures/inspectionFixtures';
+import { createAppliqueFile } from '../../../../../dev/fixtures/threadFixtures';
 
 const ROSE = createDesignFile('rose.pes', { threadHexes: ['#FF0000', '#000000', '#FF0000'] });
 

@@ -1,11 +1,11 @@
 import { screen } from '@testing-library/react-native';
 
-import { launchApp, pressControl, restartApp } from '../../../../../dev/testing/appDriver';
+import { launchApp, pressControl, restartApp } from '../../../../../dev/drivers/appDriver';
 import {
   getHoopRowName,
   markHoopsOwned,
   openOwnedHoops,
-} from '../../../../../dev/testing/hoopDriver';
+} from '../../../../../dev/drivers/hoopDriver';
 
 it('keeps a marked hoop after a restart', async () => {
   const services = await launchApp();

@@ -7,8 +7,8 @@ import {
   pressControl,
   restartApp,
   selectMenuItem,
-} from '../../../../../dev/testing/appDriver';
-import { pressIsacordThread, THREAD_SEARCH_LABEL } from '../../../../../dev/testing/threadDriver';
+} from '../../../../../dev/drivers/appDriver';
+import { pressIsacordThread, THREAD_SEARCH_LABEL } from '../../../../../dev/drivers/threadDriver';
 
 async function openOwnedThreads() {
   await selectMenuItem('Settings');

@@ -1,16 +1,16 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
-import { injectWriteFault } from '../../../../../dev/fakes/injectWriteFault';
-import { enterText, pressButton, pressControl } from '../../../../../dev/testing/appDriver';
-import { createDesignFile } from '../../../../../dev/testing/designFixtures';
-import { PREVIEW_ONLY_FILE } from '../../../../../dev/testing/inspectionFixtures';
+import { enterText, pressButton, pressControl } from '../../../../../dev/drivers/appDriver';
 import {
   launchOnPage,
   listStepTitles,
   pressIsacordThread,
   THREAD_SEARCH_LABEL,
-} from '../../../../../dev/testing/threadDriver';
-import { createAppliqueFile } from '../../../../../dev/testing/threadFixtures';
+} from '../../../../../dev/drivers/threadDriver';
+import { injectWriteFault } from '../../../../../dev/fakes/injectWriteFault';
+import { createDesignFile } from '../../../../../dev/fixtures/designFixtures';
+import { PREVIEW_ONLY_FILE } from '../../../../../dev/fixtures/inspectionFixtures';
+import { createAppliqueFile } from '../../../../../dev/fixtures/threadFixtures';
 
 const ROSE = createDesignFile('rose.pes', { threadHexes: ['#FF0000', '#00FF00', '#FF0000'] });
 const LOGO = createDesignFile('logo.dst', { threadHexes: ['#FF0000', '#00FF00', '#0000FF'] });

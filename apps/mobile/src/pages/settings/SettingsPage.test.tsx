@@ -9,11 +9,11 @@ import {
   pressControl,
   restartApp,
   selectMenuItem,
-} from '../../../../../dev/testing/appDriver';
-import { getCanvasFabricHex } from '../../../../../dev/testing/canvasDriver';
-import { getHoopRowName, markHoopsOwned } from '../../../../../dev/testing/hoopDriver';
-import { OVERSIZE_FILE } from '../../../../../dev/testing/inspectionFixtures';
+} from '../../../../../dev/drivers/appDriver';
+import { getCanvasFabricHex } from '../../../../../dev/drivers/canvasDriver';
+import { getHoopRowName, markHoopsOwned } from '../../../../../dev/drivers/hoopDriver';
 import { createFakeServices } from '../../../../../dev/fakes/createFakeServices';
+import { OVERSIZE_FILE } from '../../../../../dev/fixtures/inspectionFixtures';
 
 const getRow = (title) => screen.getByRole('button', { name: new RegExp(`^${title}`) });
 

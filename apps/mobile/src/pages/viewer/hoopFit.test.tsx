@@ -7,15 +7,15 @@ import {
   pressButton,
   pressControl,
   restartApp,
-} from '../../../../../dev/testing/appDriver';
-import { createDamagedFile, createDesignFile } from '../../../../../dev/testing/designFixtures';
-import { chooseHoop, markHoopsOwned } from '../../../../../dev/testing/hoopDriver';
+} from '../../../../../dev/drivers/appDriver';
+import { chooseHoop, markHoopsOwned } from '../../../../../dev/drivers/hoopDriver';
+import { createFakeServices } from '../../../../../dev/fakes/createFakeServices';
+import { createDamagedFile, createDesignFile } from '../../../../../dev/fixtures/designFixtures';
 import {
   createSingleThreadFile,
   OVERSIZE_FILE,
   WIDE_FILE,
-} from '../../../../../dev/testing/inspectionFixtures';
-import { createFakeServices } from '../../../../../dev/fakes/createFakeServices';
+} from '../../../../../dev/fixtures/inspectionFixtures';
 
 const createSizedFile = (widthMm, heightMm) => createDesignFile('sized.pes', { widthMm, heightMm });
 

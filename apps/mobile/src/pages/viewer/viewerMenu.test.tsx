@@ -10,8 +10,8 @@ import {
   pressControl,
   restartApp,
   selectMenuItem,
-} from '../../../../../dev/testing/appDriver';
-import { createDesignFile } from '../../../../../dev/testing/designFixtures';
+} from '../../../../../dev/drivers/appDriver';
+import { createDesignFile } from '../../../../../dev/fixtures/designFixtures';
 
 const ROSE = createDesignFile('rose.pes', { widthMm: 40, heightMm: 30 });
 

@@ -1,18 +1,18 @@
 import { screen } from '@testing-library/react-native';
 
-import { createFakeServices } from '../../../../../dev/fakes/createFakeServices';
-import { buildEmb } from '../../../../../dev/fixtures/formats/buildEmb';
-import { createEmbFile } from '../../../../../dev/fixtures/previewOnlyFixtures';
 import {
   flushTimers,
   launchApp,
   openInViewer,
   pressButton,
   pressControl,
-} from '../../../../../dev/testing/appDriver';
-import { createDamagedFile, createDesignFile } from '../../../../../dev/testing/designFixtures';
-import { chooseHoop } from '../../../../../dev/testing/hoopDriver';
-import { extractBodyText, extractRowTexts } from '../../../../../dev/testing/printoutFixtures';
+} from '../../../../../dev/drivers/appDriver';
+import { chooseHoop } from '../../../../../dev/drivers/hoopDriver';
+import { createFakeServices } from '../../../../../dev/fakes/createFakeServices';
+import { createDamagedFile, createDesignFile } from '../../../../../dev/fixtures/designFixtures';
+import { buildEmb } from '../../../../../dev/fixtures/formats/buildEmb';
+import { createEmbFile } from '../../../../../dev/fixtures/previewOnlyFixtures';
+import { extractBodyText, extractRowTexts } from '../../../../../dev/fixtures/printoutFixtures';
 
 const PREPARATION_TIMEOUT = { timeout: 10_000 };
 

@@ -2,15 +2,15 @@ import { Skia } from '@shopify/react-native-skia';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
-import { createFakeServices } from '../../../../../../dev/fakes/createFakeServices';
 import {
   flushTimers,
   launchApp,
   openInViewer,
   pressButton,
   selectMenuItem,
-} from '../../../../../../dev/testing/appDriver';
-import { createDesignFile } from '../../../../../../dev/testing/designFixtures';
+} from '../../../../../../dev/drivers/appDriver';
+import { createFakeServices } from '../../../../../../dev/fakes/createFakeServices';
+import { createDesignFile } from '../../../../../../dev/fixtures/designFixtures';
 
 /** The default fixture is 40 × 30 mm; at 448 pt, less the margins, it fits at 10 pt/mm. */
 const CANVAS_LAYOUT = { x: 0, y: 0, width: 448, height: 600 };

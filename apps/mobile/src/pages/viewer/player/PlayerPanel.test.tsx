@@ -8,8 +8,8 @@ import {
   openInViewer,
   pressButton,
   selectMenuItem,
-} from '../../../../../../dev/testing/appDriver';
-import { createDesignFile } from '../../../../../../dev/testing/designFixtures';
+} from '../../../../../../dev/drivers/appDriver';
+import { createDesignFile } from '../../../../../../dev/fixtures/designFixtures';
 
 /** Opens the player on blocks of 100 stitches, and pauses it at the first stitch. */
 async function openPlayer(

@@ -4,7 +4,7 @@ import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-han
 import { App } from '../../apps/mobile/src/App';
 import type { IncomingFile } from '../../apps/mobile/src/types/services';
 import { createFakeServices, type FakeServices } from '../fakes/createFakeServices';
-import type { FixtureFile } from './designFixtures';
+import type { FixtureFile } from '../fixtures/designFixtures';
 
 type Name = string | RegExp;
 

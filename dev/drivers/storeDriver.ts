@@ -6,8 +6,8 @@ import {
   type FakeServices,
   type StorageSnapshot,
 } from '../fakes/createFakeServices';
+import type { FixtureFile } from '../fixtures/designFixtures';
 import { convertToIncomingFile } from './appDriver';
-import type { FixtureFile } from './designFixtures';
 
 /** The app without its screens. */
 interface HeadlessApp {

@@ -7,8 +7,8 @@ import {
   type FakeServices,
   type OutputFile,
 } from '../fakes/createFakeServices';
+import type { FixtureFile } from '../fixtures/designFixtures';
 import { flushTimers, launchApp, openInViewer, pressButton, pressControl } from './appDriver';
-import type { FixtureFile } from './designFixtures';
 
 /** Presses Export in the Viewer and waits for the page. */
 export async function openExportPage(): Promise<void> {

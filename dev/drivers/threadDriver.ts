@@ -1,8 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
 import type { FakeServices } from '../fakes/createFakeServices';
+import type { FixtureFile } from '../fixtures/designFixtures';
 import { enterText, launchApp, openInViewer, pressButton, pressControl } from './appDriver';
-import type { FixtureFile } from './designFixtures';
 
 export const THREAD_SEARCH_LABEL = 'Search code, name or brand';
 
