@@ -12,7 +12,12 @@ import { useOpenDesign } from '../../designs/useOpenDesign';
 import { ExportButtons } from './ExportButtons';
 import { getExportFileName } from './exportFileName';
 import { isProblemNotice, listExportNotices } from './exportNotices';
-import { canUseMatchedThreads, getDefaultFormat, type ExportSource } from './exportPlan';
+import {
+  canForcePesVersion1,
+  canUseMatchedThreads,
+  getDefaultFormat,
+  type ExportSource,
+} from './exportPlan';
 import { FileNameField } from './FileNameField';
 import { FormatList } from './FormatList';
 import { MachineSection } from './MachineSection';
@@ -31,11 +36,17 @@ export function ExportForm({ source }: { source: ExportSource }): ReactElement {
   const [chosenFormat, setChosenFormat] = useState<ExportFormat | null>(null);
   const [isCentered, setIsCentered] = useState(true);
   const [usesMatchedThreads, setUsesMatchedThreads] = useState(false);
+  const [forcesPesVersion1, setForcesPesVersion1] = useState(false);
   const [typedName, setTypedName] = useState(sanitizeMachineFileName(getDisplayBaseName(design)));
 
   const machine = findMachine(machineBrand);
   const format = chosenFormat ?? getDefaultFormat(source, machine);
-  const { plan, isPending } = useExportPlan(source, { format, isCentered, usesMatchedThreads });
+  const { plan, isPending } = useExportPlan(source, {
+    format,
+    isCentered,
+    usesMatchedThreads,
+    forcesPesVersion1,
+  });
   const isDamaged = design.parseState === 'damaged';
   const fileName = getExportFileName(typedName, format.extension, isDamaged);
   const notices = plan ? listExportNotices(plan, { units, isDamaged, hoopFitResult }) : [];
@@ -71,6 +82,15 @@ export function ExportForm({ source }: { source: ExportSource }): ReactElement {
             isDamaged={isDamaged}
             onChange={setTypedName}
           />
+          {canForcePesVersion1(source, format) &&
+            (plan?.kind === 'original' || forcesPesVersion1) && (
+              <SwitchRow
+                title="For an older machine"
+                subtitle="Converts to the oldest PES version"
+                isOn={forcesPesVersion1}
+                onChange={setForcesPesVersion1}
+              />
+            )}
           {plan?.kind !== 'original' && (
             <SwitchRow title="Center in hoop" isOn={isCentered} onChange={setIsCentered} />
           )}

@@ -10,6 +10,7 @@ import {
   selectMenuItem,
 } from '../../../../../dev/drivers/appDriver';
 import {
+  launchExportPage,
   openExportPage,
   readOutputPattern,
   runExportAction,
@@ -89,4 +90,14 @@ it('warns when the design exceeds its hoop', async () => {
   await openExportPage();
 
   expect(screen.getByText('Design exceeds hoop by 10 × 10 mm')).toBeOnTheScreen();
+});
+
+it('converts an unedited PES 6 to version 1 with "For an older machine"', async () => {
+  const services = await launchExportPage(createDesignFile('rose.pes'));
+  await selectFormat('PES');
+
+  await pressControl('switch', 'For an older machine');
+  await runExportAction('Export PES');
+
+  expect(new TextDecoder().decode(services.sharedFiles[0].bytes.subarray(0, 8))).toBe('#PES0001');
 });

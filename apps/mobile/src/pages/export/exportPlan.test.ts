@@ -57,10 +57,16 @@ describe('original bytes', () => {
   it.each([
     ['version 1', 'PES', 'original', PES_1],
     ['version 1', 'PES 6', 'conversion', PES_1],
-    ['version 6', 'PES', 'conversion', PES_6],
+    ['version 6', 'PES', 'original', PES_6],
     ['version 6', 'PES 6', 'original', PES_6],
   ])('a PES of %s exported as %s takes the %s', (_, formatLabel, expectedKind, file) => {
     expect(createPlan(createSource(file), formatLabel).kind).toBe(expectedKind);
+  });
+
+  it('a later PES is converted to version 1 for an older machine', () => {
+    const plan = createPlan(createSource(PES_6), 'PES', { forcesPesVersion1: true });
+
+    expect(String.fromCharCode(...createExportBytes(plan).subarray(0, 8))).toBe('#PES0001');
   });
 
   it.each([

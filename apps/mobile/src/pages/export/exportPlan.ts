@@ -33,6 +33,8 @@ export interface ExportChoices {
   format: ExportFormat;
   isCentered: boolean;
   usesMatchedThreads: boolean;
+  /** Converts an unedited PES of a later version, which some older machines refuse. */
+  forcesPesVersion1: boolean;
 }
 
 export type ExportPlan = { format: ExportFormat; warnings: readonly ExportWarning[] } & (
@@ -55,12 +57,21 @@ export function canUseMatchedThreads(
   return format.storesThreadNames && threads.some((thread) => thread.match !== null);
 }
 
+/** True when the target is PES and the source is a PES of a later version than the target writes. */
+export function canForcePesVersion1(source: ExportSource, format: ExportFormat): boolean {
+  const isPesVersion1 = format.formatId === 'pes' && format.options.pesVersion !== 6;
+  return isPesVersion1 && source.design.formatId === 'pes' && !isSourceFormat(source, format);
+}
+
 /** Decides between the original bytes and a conversion, and lists the conversion's warnings. */
 export function createExportPlan(source: ExportSource, choices: ExportChoices): ExportPlan {
-  const { format, isCentered, usesMatchedThreads } = choices;
+  const { format, isCentered, usesMatchedThreads, forcesPesVersion1 } = choices;
   const isMatched = usesMatchedThreads && canUseMatchedThreads(source.threads, format);
   const threads = source.threads.map(isMatched ? getSpoolThread : getEffectiveThread);
-  if (source.sourceBytes && isSourceFormat(source, format) && isSourceCurrent(source, threads)) {
+  const keepsFormat = canForcePesVersion1(source, format)
+    ? !forcesPesVersion1
+    : isSourceFormat(source, format);
+  if (source.sourceBytes && keepsFormat && isSourceCurrent(source, threads)) {
     return { kind: 'original', format, warnings: [], bytes: source.sourceBytes };
   }
   const pattern = { ...source.pattern, threads };
@@ -81,7 +92,7 @@ export function createExportBytes(plan: ExportPlan): Uint8Array | null {
   return verifyExport(bytes, plan.pattern, formatId).length === 0 ? bytes : null;
 }
 
-/** Each PES version counts as its own format, because an older machine refuses a newer version. */
+/** For PES, the version must agree too. */
 function isSourceFormat({ design, sourceBytes }: ExportSource, format: ExportFormat): boolean {
   if (format.formatId !== design.formatId) return false;
   if (format.formatId !== 'pes') return true;

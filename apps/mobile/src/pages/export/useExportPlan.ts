@@ -17,11 +17,11 @@ interface DeferredPlan {
 /** Planning encodes every stitch, so it runs after a new choice is drawn. `source` must be memoized. */
 export function useExportPlan(
   source: ExportSource,
-  { format, isCentered, usesMatchedThreads }: ExportChoices,
+  { format, isCentered, usesMatchedThreads, forcesPesVersion1 }: ExportChoices,
 ): DeferredPlan {
   const input = useMemo(
-    () => ({ source, choices: { format, isCentered, usesMatchedThreads } }),
-    [source, format, isCentered, usesMatchedThreads],
+    () => ({ source, choices: { format, isCentered, usesMatchedThreads, forcesPesVersion1 } }),
+    [source, format, isCentered, usesMatchedThreads, forcesPesVersion1],
   );
   const deferredInput = useDeferredValue<typeof input | null>(input, null);
   const plan = useMemo(
