@@ -10,16 +10,23 @@ import { TextField } from './TextField';
 
 interface SearchFieldProps {
   label: string;
+  /** Defaults to `label`; shorter text fits at the largest text size. */
+  placeholder?: string;
   query: string;
   onChange: (query: string) => void;
 }
 
-export function SearchField({ label, query, onChange }: SearchFieldProps): ReactElement {
+export function SearchField({
+  label,
+  placeholder = label,
+  query,
+  onChange,
+}: SearchFieldProps): ReactElement {
   return (
     <TextField
       label={label}
       isLabelHidden
-      placeholder={label}
+      placeholder={placeholder}
       value={query}
       onChangeText={onChange}
       autoCapitalize="none"

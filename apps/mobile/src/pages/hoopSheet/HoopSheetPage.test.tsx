@@ -63,7 +63,10 @@ it('scrolls to the chosen hoop when it opens', async () => {
   await chooseHoop('Maxi');
   await pressButton('Hoop');
 
-  await fireEvent(getHoopRow('Maxi'), 'layout', { nativeEvent: { layout: { y: 1120 } } });
+  let rowFrame = getHoopRow('Maxi');
+  while (!rowFrame.props.onLayout) rowFrame = rowFrame.parent;
+
+  await fireEvent(rowFrame, 'layout', { nativeEvent: { layout: { y: 1120 } } });
 
   expect(ScrollView.prototype.scrollTo).toHaveBeenLastCalledWith({ y: 1000, animated: false });
 });

@@ -71,7 +71,12 @@ export function OwnedThreadsPage({ navigation }: PageProps<'OwnedThreads'>): Rea
         getItemKey={(item) => ('chart' in item ? item.chart.id : getThreadKey(item))}
         renderRow={renderRow}
         header={
-          <SearchField label="Search code, name or brand" query={query} onChange={setQuery} />
+          <SearchField
+            label="Search code, name or brand"
+            placeholder="Code or name"
+            query={query}
+            onChange={setQuery}
+          />
         }
         emptyState={
           results ? (

@@ -79,7 +79,12 @@ export function StepEditor(props: StepEditorProps): ReactElement {
               onChange={edit.changeScope}
             />
           )}
-          <SearchField label="Search code, name or brand" query={query} onChange={setQuery} />
+          <SearchField
+            label="Search code, name or brand"
+            placeholder="Code or name"
+            query={query}
+            onChange={setQuery}
+          />
           {deferredQuery === '' && (
             <>
               <BasicColorPicker selectedHex={override?.hex ?? null} onSelect={selectHex} />

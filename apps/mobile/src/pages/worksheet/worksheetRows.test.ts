@@ -44,6 +44,10 @@ it('says that a match rests on an assumed color', () => {
   expect(createRows({ source, match: MATCH })[0].notes).toEqual(['Assumed color']);
 });
 
+it('flags a weak match', () => {
+  expect(createRows({ match: { ...MATCH, deltaE: 12 } })[0].notes).toContain('Weak match');
+});
+
 it('labels a stop', () => {
   expect(createRows({}, {}).map(({ notes }) => notes)).toEqual([[], ['Stop, same thread']]);
 });

@@ -5,14 +5,14 @@ import {
   getSpoolThread,
   getThreadHex,
   isStopThread,
+  listMatchWarnings,
   STOP_LABEL,
 } from '../../designs/threadDisplay';
 import type { DesignThread } from '../../types/design';
 
 /** The file's own thread, when a match or a recolor has taken its place in the row. */
 function describeReplacedSource({ source, override, match }: DesignThread): string | null {
-  if (override === null && match === null) return null;
-  if (source.isAssumed) return override === null ? 'Assumed color' : null;
+  if (source.isAssumed || (override === null && match === null)) return null;
   return `File: ${[source.brand, formatThreadName(source)].filter(Boolean).join(' ')}`;
 }
 
@@ -27,6 +27,7 @@ export function createWorksheetRows(threads: readonly DesignThread[]): Worksheet
     }
     const notes = [
       isStopThread(threads, index) ? STOP_LABEL : null,
+      ...listMatchWarnings(thread),
       describeReplacedSource(thread),
     ];
     return {
