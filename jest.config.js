@@ -37,6 +37,8 @@ function createNativeProject(platform, testDirectories) {
 
 module.exports = {
   testTimeout: 120_000,
+  // Each test file loads the whole app, and a worker does not release it all afterwards.
+  workerIdleMemoryLimit: '1GB',
   projects: [
     {
       displayName: 'node',

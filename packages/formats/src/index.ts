@@ -20,7 +20,7 @@ export type { FormatId } from './registry/formatEntry';
 export { getFormat, listFormats } from './registry/formats';
 export { applyColorSidecar } from './sidecars/applyColorSidecar';
 export { isColorSidecarName, readColorSidecar } from './sidecars/readColorSidecar';
-export type { ExceededLimit } from './writing/designWriteError';
+export { DesignWriteError, type ExceededLimit } from './writing/designWriteError';
 export { isWritableFormatId, listExportFormats, type ExportFormat } from './writing/exportFormats';
 export { listExportWarnings, type ExportWarning } from './writing/exportWarnings';
 export { sanitizeMachineFileName } from './writing/machineFileName';
