@@ -11,7 +11,7 @@ const { result } = concurrently(
     { name: 'phone', command: 'npm start --silent -w @tambour/mobile', env, raw: true },
     { name: 'preview', command: 'npm start --silent -w @tambour/preview', env },
   ],
-  { killOthersOn: ['success', 'failure'] },
+  { killOthersOn: ['success', 'failure'], successCondition: 'first' },
 );
 
 result.catch(() => {
