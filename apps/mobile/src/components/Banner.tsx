@@ -27,14 +27,21 @@ export interface BannerAction {
   onPress: () => void;
 }
 
-interface BannerProps {
+export interface BannerProps {
   tone: Tone;
   title: string;
   description?: string;
   action?: BannerAction;
+  maxFontScale?: number;
 }
 
-export function Banner({ tone, title, description, action }: BannerProps): ReactElement {
+export function Banner({
+  tone,
+  title,
+  description,
+  action,
+  maxFontScale,
+}: BannerProps): ReactElement {
   const { colors } = useTheme();
   const { foreground, background } = TONE_COLORS[tone];
   return (
@@ -50,11 +57,11 @@ export function Banner({ tone, title, description, action }: BannerProps): React
       <View accessible role="alert" aria-live="polite" style={styles.message}>
         <Icon icon={TONE_ICONS[tone]} color={foreground} size={20} />
         <View style={styles.text}>
-          <Text variant="captionStrong" color={foreground}>
+          <Text variant="captionStrong" color={foreground} maxFontSizeMultiplier={maxFontScale}>
             {title}
           </Text>
           {description ? (
-            <Text variant="caption" color={foreground}>
+            <Text variant="caption" color={foreground} maxFontSizeMultiplier={maxFontScale}>
               {description}
             </Text>
           ) : null}
@@ -63,7 +70,7 @@ export function Banner({ tone, title, description, action }: BannerProps): React
       {action && (
         <Touchable onPress={() => action.onPress()} style={styles.action}>
           <View style={[styles.actionOutline, { borderColor: colors[foreground] }]}>
-            <Text variant="captionStrong" color={foreground}>
+            <Text variant="captionStrong" color={foreground} maxFontSizeMultiplier={maxFontScale}>
               {action.label}
             </Text>
           </View>

@@ -70,9 +70,7 @@ export function Sheet({ title, isTall, children }: SheetProps): ReactElement {
       <Animated.View
         aria-modal
         onAccessibilityEscape={closeSheet}
-        onLayout={({ nativeEvent }) =>
-          setSheetHeight(sidePanelWidth === null ? nativeEvent.layout.height : 0)
-        }
+        onLayout={({ nativeEvent }) => setSheetHeight(nativeEvent.layout.height)}
         style={[styles.panel, panelSize, { paddingBottom: insets.bottom }, dragStyle]}
       >
         <GestureDetector gesture={dragGesture}>

@@ -34,7 +34,7 @@ export interface OpenDesignState {
   hasLoadFailed: boolean;
   showJumps: boolean;
   markers: CanvasMarkers | null;
-  /** The height that a sheet covers, from the bottom of the window. */
+  /** The height of the open sheet; 0 when there is none. */
   sheetHeight: number;
   loadDesign(design: Design): Promise<void>;
   closeDesign(): void;

@@ -9,6 +9,7 @@ import { formatStitchCount } from '../../designs/designText';
 import { useHoopFit } from '../../designs/useHoopFit';
 import { useOpenDesign } from '../../designs/useOpenDesign';
 import { READABLE_COLUMN, spacing } from '../../theme/metrics';
+import { useWindowLayout } from '../../theme/useWindowLayout';
 import { DesignCanvas } from './canvas/DesignCanvas';
 import type { Playback } from './player/playbackStore';
 import { useStoredThumbnail } from './useStoredThumbnail';
@@ -40,7 +41,9 @@ export function CanvasArea({ controlsHeight, playback }: CanvasAreaProps): React
   );
   useVerdictHaptic(verdict);
 
-  const coveredHeight = Math.max(0, sheetHeight - controlsHeight - useSafeAreaInsets().bottom);
+  const overlapHeight = sheetHeight - controlsHeight - useSafeAreaInsets().bottom;
+  // A sheet at the side covers the side panel, not the canvas.
+  const coveredHeight = useWindowLayout().sidePanelWidth === null ? Math.max(0, overlapHeight) : 0;
   const insets = useMemo(
     () => ({ top: bannerHeight, bottom: coveredHeight }),
     [bannerHeight, coveredHeight],

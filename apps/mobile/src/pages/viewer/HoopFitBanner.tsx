@@ -1,12 +1,13 @@
 import { formatExcess, getFitAdvice, type FitAdvice } from '@tambour/hoops';
 import type { ReactElement } from 'react';
 
-import { Banner, type BannerAction } from '../../components/Banner';
+import type { BannerAction } from '../../components/Banner';
 import { preventLineBreaks } from '../../components/hoops/hoopText';
 import { useHoopStore, useLibraryStore, useSettings } from '../../contexts/StoreContext';
 import { useHoopFit } from '../../designs/useHoopFit';
 import { useOpenDesign } from '../../designs/useOpenDesign';
 import { CUSTOM_HOOP_BRAND } from '../../storage/hoopRepository';
+import { CanvasBanner } from './CanvasBanner';
 import { useRotateDesign } from './useRotateDesign';
 
 const APPROXIMATE_NOTE = "This hoop's outline is approximate.";
@@ -30,7 +31,7 @@ export function HoopFitBanner({ isCompact }: { isCompact: boolean }): ReactEleme
       ? 'Part of the design may be missing.'
       : 'An oval hoop can only be checked against the stitches.';
     return (
-      <Banner
+      <CanvasBanner
         tone="warning"
         title="Hoop fit can't be confirmed"
         description={isCompact ? undefined : reason}
@@ -40,7 +41,7 @@ export function HoopFitBanner({ isCompact }: { isCompact: boolean }): ReactEleme
 
   const title = `Design exceeds hoop by ${preventLineBreaks(formatExcess(result, units))}`;
   // Advice would rest on the partial size of a damaged design.
-  if (isDamaged) return <Banner tone="error" title={title} />;
+  if (isDamaged) return <CanvasBanner tone="error" title={title} />;
 
   const advice = getFitAdvice(fitOutline, hoop, ownedHoops);
   const { smallestOwnedHoop } = advice;
@@ -57,7 +58,7 @@ export function HoopFitBanner({ isCompact }: { isCompact: boolean }): ReactEleme
     .filter(Boolean)
     .join(' ');
   return (
-    <Banner
+    <CanvasBanner
       tone="error"
       title={title}
       description={description}

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 
-import { Banner } from '../../components/Banner';
 import { useOpenDesignStore } from '../../contexts/StoreContext';
 import { DAMAGED_FILE_MESSAGE, describePreviewOnly } from '../../designs/designText';
 import { useOpenDesign } from '../../designs/useOpenDesign';
+import { CanvasBanner } from './CanvasBanner';
 import { HoopFitBanner } from './HoopFitBanner';
 
 export function ViewerBanners(): ReactElement {
@@ -15,7 +15,7 @@ export function ViewerBanners(): ReactElement {
   return (
     <>
       {markers && (
-        <Banner
+        <CanvasBanner
           tone="accent"
           title={markers.label}
           action={{ label: 'Hide', onPress: () => setMarkers(null) }}
@@ -23,14 +23,18 @@ export function ViewerBanners(): ReactElement {
       )}
       <HoopFitBanner isCompact={isSheetOpen} />
       {design.parseState === 'damaged' && !isSheetOpen && (
-        <Banner
+        <CanvasBanner
           tone="warning"
           title={DAMAGED_FILE_MESSAGE}
           description="Only the stitches that could be read are shown."
         />
       )}
       {design.parseState === 'previewOnly' && !isSheetOpen && (
-        <Banner tone="accent" title="Preview only" description={describePreviewOnly(design)} />
+        <CanvasBanner
+          tone="accent"
+          title="Preview only"
+          description={describePreviewOnly(design)}
+        />
       )}
     </>
   );
