@@ -9,9 +9,7 @@ export function createDeviceFileStore(root: Directory): FileStore {
     listFileNames: (directoryPath) => {
       const directory = new Directory(root, directoryPath);
       // `list()` parses two URLs per entry in JavaScript, which takes seconds for a large Library.
-      const fileNames = directory.exists ? (directory.info().files ?? []) : [];
-      // Expo's in-memory file system percent-encodes these names. No listed name contains `%` itself.
-      return fileNames.map(decodeURIComponent);
+      return directory.exists ? (directory.info().files ?? []) : [];
     },
     readFile: async (path) => getFile(path).bytes(),
     writeFile: async (path, bytes) => {
